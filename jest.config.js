@@ -1,0 +1,55 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
+// tests/fakes/<package>.ts stands in for that package.
+const FAKES = join(__dirname, 'tests/fakes');
+const fakedPackages = Object.fromEntries(
+    readdirSync(FAKES, { recursive: true })
+        .filter((file) => /\.tsx?$/.test(file) && !file.startsWith('native'))
+        .map((file) => [`^${file.replace(/\.tsx?$/, '')}$`, join(FAKES, file)]),
+);
+
+const UNCOMPILED = [
+    '(jest-)?react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    'standard-navigation',
+    '@sentry',
+    '@shopify',
+    'nitro-core',
+    'pptxgenjs',
+    'p-limit',
+    'yocto-queue',
+];
+
+const shared = {
+    roots: ['<rootDir>/src', '<rootDir>/tests'],
+    transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')}))`],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+};
+
+const phone = (platform) => ({
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    testMatch: ['**/*.test.ts?(x)'],
+    testPathIgnorePatterns: ['/src/core/'],
+    moduleNameMapper: {
+        ...fakedPackages,
+        '^react-native-reanimated/mock$': 'react-native-reanimated',
+        ...shared.moduleNameMapper,
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.ts'],
+});
+
+module.exports = {
+    testTimeout: 60_000,
+    projects: [
+        { ...shared, displayName: 'core', testMatch: ['<rootDir>/src/core/**/*.test.ts'] },
+        phone('ios'),
+        phone('android'),
+    ],
+};

@@ -1,0 +1,46 @@
+export const GUIDES = `
+CREATE TABLE categories (
+    id TEXT PRIMARY KEY,
+    userId TEXT NOT NULL,
+    name TEXT NOT NULL,
+    sortIndex INTEGER NOT NULL,
+    createdAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL
+);
+
+CREATE TABLE guides (
+    id TEXT PRIMARY KEY,
+    categoryId TEXT NOT NULL REFERENCES categories ON DELETE CASCADE,
+    title TEXT NOT NULL,
+    description TEXT NOT NULL DEFAULT '',
+    stepCount INTEGER NOT NULL DEFAULT 0,
+    createdAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL
+);
+CREATE INDEX guides_by_category ON guides (categoryId, updatedAt);
+
+CREATE TABLE steps (
+    id TEXT PRIMARY KEY,
+    guideId TEXT NOT NULL REFERENCES guides ON DELETE CASCADE,
+    "order" INTEGER NOT NULL,
+    type TEXT NOT NULL CHECK (type IN ('image', 'video')),
+    caption TEXT NOT NULL DEFAULT '',
+    sourceRecordingId TEXT REFERENCES recordings ON DELETE SET NULL,
+    imageUri TEXT NOT NULL,
+    frameTimeMs INTEGER,
+    width INTEGER NOT NULL,
+    height INTEGER NOT NULL,
+    crop TEXT,
+    videoUri TEXT,
+    trimStartMs INTEGER,
+    trimEndMs INTEGER,
+    muted INTEGER NOT NULL DEFAULT 0,
+    thumbnailUri TEXT,
+    revision INTEGER NOT NULL DEFAULT 0,
+    remoteUrl TEXT,
+    uploadState TEXT NOT NULL DEFAULT 'local'
+        CHECK (uploadState IN ('local', 'uploading', 'uploaded', 'failed'))
+);
+CREATE INDEX steps_by_guide ON steps (guideId, "order");
+CREATE INDEX steps_by_recording ON steps (sourceRecordingId);
+`;

@@ -1,0 +1,19 @@
+export const MARKUP = `
+CREATE TABLE annotations (
+    id TEXT NOT NULL,
+    stepId TEXT NOT NULL REFERENCES steps ON DELETE CASCADE,
+    kind TEXT NOT NULL,
+    x REAL NOT NULL,
+    y REAL NOT NULL,
+    w REAL NOT NULL,
+    h REAL NOT NULL,
+    color TEXT NOT NULL,
+    strokeWidth INTEGER NOT NULL,
+    text TEXT,
+    tooltipPlacement TEXT,
+    "order" INTEGER NOT NULL,
+    layer INTEGER NOT NULL,
+    details TEXT NOT NULL,
+    PRIMARY KEY (stepId, id)
+);
+`;
