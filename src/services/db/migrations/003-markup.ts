@@ -16,4 +16,10 @@ CREATE TABLE annotations (
     details TEXT NOT NULL,
     PRIMARY KEY (stepId, id)
 );
+
+CREATE TABLE markup_drafts (
+    stepId TEXT PRIMARY KEY REFERENCES steps ON DELETE CASCADE,
+    imageUri TEXT,
+    markup TEXT NOT NULL
+);
 `;
