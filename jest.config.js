@@ -25,6 +25,7 @@ const UNCOMPILED = [
 
 const shared = {
     roots: ['<rootDir>/src', '<rootDir>/tests'],
+    testEnvironment: '<rootDir>/tests/support/skiaEnvironment.js',
     transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')}))`],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
 };

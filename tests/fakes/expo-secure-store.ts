@@ -1,0 +1,12 @@
+import { device } from './native/device';
+
+export const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1;
+
+function checked(key) {
+    if (!/^[\w.-]+$/.test(key)) throw new Error('Invalid key provided to SecureStore.');
+    return key;
+}
+
+export const getItemAsync = async (key) => device.keychain.get(checked(key)) ?? null;
+export const setItemAsync = async (key, value) => void device.keychain.set(checked(key), value);
+export const deleteItemAsync = async (key) => void device.keychain.delete(checked(key));

@@ -1,0 +1,2 @@
+// Only imported: MMKV swaps in its own memory store under Jest.
+export const NitroModules = {};
