@@ -12,12 +12,16 @@ CREATE TABLE guides (
     id TEXT PRIMARY KEY,
     categoryId TEXT NOT NULL REFERENCES categories ON DELETE CASCADE,
     title TEXT NOT NULL,
+    titleKey TEXT NOT NULL,
     description TEXT NOT NULL DEFAULT '',
+    words TEXT NOT NULL,
     stepCount INTEGER NOT NULL DEFAULT 0,
     createdAt INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL
 );
 CREATE INDEX guides_by_category ON guides (categoryId, updatedAt);
+CREATE INDEX guides_by_edit ON guides (updatedAt);
+CREATE UNIQUE INDEX guides_by_title ON guides (categoryId, titleKey);
 
 CREATE TABLE steps (
     id TEXT PRIMARY KEY,
@@ -43,4 +47,13 @@ CREATE TABLE steps (
 );
 CREATE INDEX steps_by_guide ON steps (guideId, "order");
 CREATE INDEX steps_by_recording ON steps (sourceRecordingId);
+CREATE INDEX steps_by_image ON steps (imageUri);
+CREATE INDEX steps_by_video ON steps (videoUri);
+CREATE INDEX steps_by_thumbnail ON steps (thumbnailUri);
+
+-- A step's caption and markup text, folded for search. Its own table keeps the scan short.
+CREATE TABLE step_words (
+    stepId TEXT PRIMARY KEY REFERENCES steps ON DELETE CASCADE,
+    words TEXT NOT NULL
+) WITHOUT ROWID;
 `;
