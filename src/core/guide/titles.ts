@@ -5,7 +5,8 @@ import { TEXT_LIMITS } from './model';
 const COPY_NUMBER = / \(([1-9]\d{0,2})\)$/;
 
 function withinLimit(text: string, subject: string, most: number): string {
-    if (visibleLength(text) > most) throw new Problem(`${subject} holds at most ${most} characters.`);
+    if (visibleLength(text) > most)
+        throw new Problem(`${subject} holds at most ${most} characters.`);
     return text;
 }
 
@@ -28,7 +29,8 @@ export const checkedCaption = (typed: string): string =>
     withinLimit(tidyText(typed), 'A caption', TEXT_LIMITS.caption);
 
 /** Equal for titles that differ only in case. Upper case also equates ß with SS and ς with σ. */
-export const titleKey = (title: string): string => title.toLowerCase().toUpperCase().normalize('NFC');
+export const titleKey = (title: string): string =>
+    title.toLowerCase().toUpperCase().normalize('NFC');
 
 /** `wanted`, or the same with the next free " (2)", " (3)", cut to fit `most` characters. */
 export function freeTitle(wanted: string, takenKeys: ReadonlySet<string>, most: number): string {

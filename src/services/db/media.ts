@@ -15,6 +15,11 @@ const FILE_COLUMNS: readonly FileColumn[] = [
     { table: 'steps', column: 'videoUri', guideId: 'guideId' },
     { table: 'steps', column: 'thumbnailUri', guideId: 'guideId' },
     { table: 'recordings', column: 'localUri', guideId: 'guideId' },
+    {
+        table: 'markup_drafts',
+        column: 'imageUri',
+        guideId: '(SELECT guideId FROM steps WHERE id = stepId)',
+    },
     { table: 'export_jobs', column: 'fileUri', guideId: 'guideId' },
 ];
 
