@@ -1,0 +1,22 @@
+import type { Settings } from '../settings';
+import { migrate } from './migrations';
+
+export interface Sql {
+    /** One statement. */
+    query<Row>(text: string, values?: unknown[]): Promise<Row[]>;
+    /** Several statements without parameters. Returns the rows of all. */
+    script(text: string): Promise<unknown[]>;
+}
+
+export interface Database extends Sql {
+    transaction<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+    close(): Promise<void>;
+}
+
+export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
+    const db = DATABASE_URL
+        ? (await import('./postgres')).connectToPostgres(DATABASE_URL)
+        : await (await import('./embedded')).openEmbedded(DATA_DIR);
+    await migrate(db);
+    return db;
+}
