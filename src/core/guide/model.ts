@@ -40,10 +40,15 @@ export interface Recording extends Size {
     readonly id: string;
     readonly guideId: string;
     readonly localUri: MediaPath;
+    /** At most five minutes, even where an imported file runs on. */
     readonly durationMs: number;
     readonly hasAudio: boolean;
     readonly createdAt: Instant;
     readonly status: 'recording' | 'ready' | 'failed';
+    /** When the author left this app, which is in the picture until then. */
+    readonly awayFromMs: number | null;
+    /** When they were back in it. */
+    readonly awayToMs: number | null;
 }
 
 /** An upright picture file and, for a frame, where it was taken from. */
