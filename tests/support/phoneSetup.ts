@@ -1,9 +1,18 @@
 import { device } from '../fakes/native/device';
 
-jest.mock('expo-sqlite/build/ExpoSQLite', () => require('../fakes/native/sqlite'));
-jest.mock('expo-file-system/src/ExpoFileSystem', () => require('../fakes/native/fileSystem'));
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () =>
+    require('../fakes/native/sqlite'),
+);
+jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () =>
+    require('../fakes/native/fileSystem'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+    require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+);
 
 device.wipe();
 

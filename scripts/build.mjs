@@ -1,0 +1,3 @@
+import { buildWhatIsStale } from './lib/bundles.mjs';
+
+await buildWhatIsStale();
