@@ -16,7 +16,7 @@ export const API_LIMITS = {
     sourceSide: 8192,
     clipMs: 5 * 60_000 + 1000,
     exportMs: 60 * 60_000,
-    leadInStills: 300,
+    stillsPerClip: 300,
 } as const;
 
 /** Every refusal. Its message is written for the author. */
@@ -116,9 +116,9 @@ const stillStep = stepBase.extend({
 const clipStep = stepBase.extend({
     type: z.literal('video'),
     durationMs: windowTime.min(100),
-    /** Stills, already covered and cropped, each shown until the next one or the video begins. */
-    leadIn: z.array(placedMedia).max(API_LIMITS.leadInStills).default([]),
-    /** MP4, MOV or WebM. Its last frame holds to the end. Null when stills fill the window. */
+    /** For what the video lacks at either end, already covered and cropped. Each shows until the next still or the video begins. */
+    stills: z.array(placedMedia).max(API_LIMITS.stillsPerClip).default([]),
+    /** MP4, MOV or WebM. Its last frame holds until a later still or the end. Null when stills fill the window. */
     video: placedMedia.nullable(),
     /** A file with one sound track, which may be the video's own. Null for silence. */
     sound: placedMedia.nullable(),
@@ -142,7 +142,7 @@ const frameSchema = z
 const stepSchema = z
     .discriminatedUnion('type', [stillStep, clipStep])
     .refine(
-        (step) => step.type === 'image' || step.video !== null || step.leadIn.length > 0,
+        (step) => step.type === 'image' || step.video !== null || step.stills.length > 0,
         'A video step needs a clip or a still',
     );
 

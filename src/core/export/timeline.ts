@@ -88,6 +88,6 @@ export function mediaOf(step: ExportStep): string[] {
     const parts =
         step.type === 'image'
             ? [step.picture]
-            : [...step.leadIn, step.video, step.sound].map((placed) => placed?.media);
+            : [...step.stills, step.video, step.sound].map((placed) => placed?.media);
     return [...parts, step.caption].filter((id) => typeof id === 'string');
 }
