@@ -19,8 +19,6 @@ const UNCOMPILED = [
     '@shopify',
     'nitro-core',
     'pptxgenjs',
-    'p-limit',
-    'yocto-queue',
 ];
 
 const shared = {

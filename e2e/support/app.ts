@@ -27,7 +27,10 @@ export async function signUp(page: Page, email = newEmail()) {
     return email;
 }
 
-export const subscribe = (page: Page) => appCall(page, 'buyPlan', 'yearly');
+export async function subscribe(page: Page) {
+    await appCall(page, 'grantLocalPlan', 'yearly');
+    await appCall(page, 'refreshPlan');
+}
 
 /** A page with nobody signed in. An uncaught error or a request to another host fails the test. */
 export const visitorTest = base.extend({

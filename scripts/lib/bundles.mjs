@@ -34,6 +34,7 @@ async function buildWeb() {
         globIgnores: ['metadata.json'],
         maximumFileSizeToCacheInBytes: 32e6,
         navigateFallback: '/index.html',
+        navigateFallbackDenylist: [/^\/(auth|account|media|exports|health)\b/],
         inlineWorkboxRuntime: true,
         clientsClaim: true,
         skipWaiting: true,

@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,6 +15,9 @@ interface Props {
     children: ReactNode;
 }
 
+// Swiping back would fight the handles and scrubbers that lie along the screen's edge.
+const NO_EDGE_SWIPE = { gestureEnabled: false };
+
 /**
  * A black screen that uses the whole window, for capture and preview. `useLook` is dark inside
  * it; the component that renders it takes `DARK` instead.
@@ -24,6 +27,7 @@ export function Stage({ title, onClose, actions, children }: Props): ReactNode {
     const inFront = useIsFocused();
     return (
         <AlwaysDark value>
+            <Stack.Screen options={NO_EDGE_SWIPE} />
             {inFront && <StatusBar style="light" />}
             <SafeAreaView role="main" style={tw`flex-1 bg-black`}>
                 {onClose && (

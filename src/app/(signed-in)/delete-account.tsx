@@ -1,0 +1,1 @@
+export { AccountDeletion as default } from '@/components/account/AccountDeletion';

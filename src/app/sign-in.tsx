@@ -1,0 +1,1 @@
+export { EntryForm as default } from '@/components/account/EntryForm';
