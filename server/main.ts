@@ -1,29 +1,24 @@
-import { mkdir } from 'node:fs/promises';
-import { openDatabase } from './db/database';
-import { localAddress } from './http/address';
-import { buildApp } from './http/app';
+import { Problem } from '../src/core/problem';
+import { startServer } from './server';
 import { readSettings } from './settings';
 
-async function main(): Promise<void> {
-    const settings = readSettings(process.env);
-    await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-    const db = await openDatabase(settings);
-    const app = await buildApp({ settings, db });
-    await app.listen({ host: settings.HOST, port: settings.PORT });
-    console.log(`Interactive Guide Creator is at ${localAddress(app)}`);
-    for (const signal of ['SIGINT', 'SIGTERM']) {
-        process.once(
-            signal,
-            () =>
-                void app
-                    .close()
-                    .then(() => db.close())
-                    .then(() => process.exit()),
-        );
-    }
+function giveUp(error: unknown): never {
+    console.error(error instanceof Problem ? error.message : error);
+    process.exit(1);
 }
 
-main().catch((error: unknown) => {
-    console.error(error);
-    process.exit(1);
-});
+async function main(): Promise<void> {
+    const server = await startServer(readSettings(process.env));
+    let stopping: Promise<void> | undefined;
+    for (const signal of ['SIGINT', 'SIGTERM']) {
+        // Ctrl+C can arrive twice: from the terminal, and passed on by npm.
+        process.on(signal, () => (stopping ??= server.stop().then(() => process.exit(), giveUp)));
+    }
+    console.log(
+        server.address
+            ? `Interactive Guide Creator is at ${server.address}`
+            : 'This worker is waiting for renders.',
+    );
+}
+
+main().catch(giveUp);

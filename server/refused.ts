@@ -31,3 +31,10 @@ export class SignedOut extends Refused {
         super('signed-out', 'Sign in again.');
     }
 }
+
+/** Also the answer for what belongs to another account. */
+export class NotFound extends Refused {
+    constructor() {
+        super('not-found', 'There is nothing at this address.');
+    }
+}

@@ -18,6 +18,7 @@ const settingsSchema = z.object({
     TRUST_PROXY: z.string().optional(),
     WEB_DIR: folder('dist/web'),
     DATA_DIR: folder('data'),
+    BLANK_DATABASE: folder('dist/blank-database'),
     DATABASE_URL: z.string().optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string().default('Interactive Guide Creator <no-reply@localhost>'),
@@ -25,7 +26,8 @@ const settingsSchema = z.object({
     UPLOAD_BYTES: amount(API_LIMITS.uploadBytes),
     ACCOUNT_BYTES: amount(API_LIMITS.accountBytes),
     KEEP_HOURS: amount(24),
-    RENDER_MINUTES: amount(60),
+    RENDER_MINUTES: z.coerce.number().positive().max(600).default(60),
+    RENDERS_AT_ONCE: z.coerce.number().int().min(1).default(2),
     FFMPEG: z.string().default('ffmpeg'),
     FFPROBE: z.string().default('ffprobe'),
 });

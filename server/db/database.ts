@@ -13,10 +13,10 @@ export interface Database extends Sql {
     close(): Promise<void>;
 }
 
-export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
-    const db = DATABASE_URL
-        ? (await import('./postgres')).connectToPostgres(DATABASE_URL)
-        : await (await import('./embedded')).openEmbedded(DATA_DIR);
+export async function openDatabase(settings: Settings): Promise<Database> {
+    const db = settings.DATABASE_URL
+        ? (await import('./postgres')).connectToPostgres(settings.DATABASE_URL)
+        : await (await import('./embedded')).openEmbedded(settings);
     await migrate(db);
     return db;
 }

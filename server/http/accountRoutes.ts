@@ -11,7 +11,7 @@ import type { Context } from '../context';
 import { spendToken } from '../db/tokens';
 import { Refused } from '../refused';
 import { appAddress } from './address';
-import { bearerToken } from './bearer';
+import { bearerToken } from './requests';
 
 /** Counts by address and by email, so that neither many emails nor many addresses get round it. */
 async function attemptLimiter(

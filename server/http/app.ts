@@ -3,6 +3,8 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { addAccountRoutes } from './accountRoutes';
 import { answerError } from './errors';
+import { addExportRoutes } from './exportRoutes';
+import { addMediaRoutes } from './mediaRoutes';
 import { addWebApp } from './webApp';
 
 const HEADERS = {
@@ -18,6 +20,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     const app = Fastify({
         logger: { level: 'warn', stream: process.stderr },
         trustProxy: settings.TRUST_PROXY,
+        connectionTimeout: 120_000,
         forceCloseConnections: true,
     });
     app.setErrorHandler(answerError);
@@ -32,6 +35,8 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
         return { status: 'ok' };
     });
     await addAccountRoutes(app, context);
+    await addMediaRoutes(app, context);
+    addExportRoutes(app, context);
     await addWebApp(app, settings.WEB_DIR);
     return app;
 }

@@ -1,6 +1,6 @@
 import serveFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { Refused } from '../refused';
+import { NotFound } from '../refused';
 
 /** Expo puts a hash of the content in these names, so a browser may keep them for good. */
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.[\w.]+$/;
@@ -20,6 +20,6 @@ export async function addWebApp(app: FastifyInstance, root: string): Promise<voi
     app.setNotFoundHandler((request, reply) => {
         const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
         if (wantsPage) return reply.sendFile('index.html');
-        throw new Refused('not-found', 'There is nothing at this address.');
+        throw new NotFound();
     });
 }

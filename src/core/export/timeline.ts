@@ -1,16 +1,22 @@
 /** Where and when each step of a guide appears in a GIF or video. */
-import type { ExportFrame, ExportRequest, ExportStep } from '../contract';
+import type { ExportClip, ExportFrame, ExportRequest, ExportStep } from '../contract';
 import { clamp, fitInside, type Size, type UnitBox } from '../geometry';
 
 export const FRAMES_PER_SECOND = 30;
+
+/** Many files round their times to the millisecond, which must not make a frame late. */
+export const TIME_SLACK_MS = 1;
 
 export interface PixelBox extends Size {
     readonly left: number;
     readonly top: number;
 }
 
-/** A stretch of the result, in frames. */
-export interface Span {
+/** A still or a clip's video, and the frames of its step that it fills. */
+export interface Piece {
+    readonly kind: 'still' | 'video';
+    readonly media: string;
+    readonly atMs: number;
     readonly firstFrame: number;
     readonly frames: number;
 }
@@ -20,23 +26,36 @@ export function nearestEven(value: number): number {
     return Math.max(2, 2 * Math.round(value / 2));
 }
 
-export function framesIn(ms: number): number {
+/** Each step lasts a whole number of frames, so picture and sound cannot drift apart. */
+export function framesOf(step: ExportStep, options: ExportRequest['options']): number {
+    const ms = step.type === 'video' ? step.durationMs : options.secondsPerSlide * 1000;
     return Math.round((ms * FRAMES_PER_SECOND) / 1000);
 }
 
-/** Each step lasts a whole number of frames, so picture and sound cannot drift apart. */
-export function stepSpans({ guide, options }: Pick<ExportRequest, 'guide' | 'options'>): Span[] {
-    let firstFrame = 0;
-    return guide.steps.map((step) => {
-        const ms = step.type === 'video' ? step.durationMs : options.secondsPerSlide * 1000;
-        const span = { firstFrame, frames: framesIn(ms) };
-        firstFrame += span.frames;
-        return span;
-    });
+export function totalFrames({ guide, options }: ExportRequest): number {
+    return guide.steps.reduce((sum, step) => sum + framesOf(step, options), 0);
 }
 
-export function totalFrames(spans: readonly Span[]): number {
-    return spans.reduce((sum, span) => sum + span.frames, 0);
+/** A frame shows the last picture at or before its time. */
+export function firstFrameShowing(atMs: number): number {
+    return Math.max(0, Math.ceil(((atMs - TIME_SLACK_MS) * FRAMES_PER_SECOND) / 1000));
+}
+
+/** Shares a clip's frames among its stills and video, in order. Those never seen are left out. */
+export function piecesOf({ stills, video }: ExportClip, frames: number): Piece[] {
+    const placed = [
+        ...stills.map((still) => ({ kind: 'still' as const, ...still })),
+        ...(video ? [{ kind: 'video' as const, ...video }] : []),
+    ].sort((a, b) => a.atMs - b.atMs);
+    const starts = placed.map(({ atMs }, index) =>
+        index === 0 ? 0 : Math.min(firstFrameShowing(atMs), frames),
+    );
+    return placed
+        .map((piece, index) => {
+            const firstFrame = starts[index] ?? 0;
+            return { ...piece, firstFrame, frames: (starts[index + 1] ?? frames) - firstFrame };
+        })
+        .filter((piece) => piece.frames > 0);
 }
 
 /** The place of a picture in the frame. One painted at this size is not scaled again. */

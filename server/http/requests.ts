@@ -1,7 +1,8 @@
 import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import type { Context } from '../context';
 import { holderOf } from '../db/tokens';
-import { SignedOut } from '../refused';
+import { NotFound, SignedOut } from '../refused';
 
 export function bearerToken(request: FastifyRequest): string {
     return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
@@ -12,4 +13,12 @@ export async function senderOf({ db }: Context, request: FastifyRequest): Promis
     const userId = await holderOf(db, bearerToken(request));
     if (!userId) throw new SignedOut();
     return userId;
+}
+
+const idParams = z.object({ id: z.uuid() });
+
+export function idIn(request: FastifyRequest): string {
+    const { data } = idParams.safeParse(request.params);
+    if (!data) throw new NotFound();
+    return data.id;
 }
