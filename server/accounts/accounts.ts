@@ -87,7 +87,10 @@ export async function finishReset(
 }
 
 /** A render that is running finds its job gone and stops. */
-export async function deleteAccount({ db, store }: Context, credentials: Credentials): Promise<void> {
+export async function deleteAccount(
+    { db, store }: Context,
+    credentials: Credentials,
+): Promise<void> {
     const user = await userWith(db, credentials);
     // A 401 would tell the app that its token is dead.
     if (!user) throw new Refused('wrong-credentials', WRONG, 403);

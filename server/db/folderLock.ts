@@ -3,7 +3,7 @@ import { uptime } from 'node:os';
 import { join } from 'node:path';
 import { Problem } from '../../src/core/problem';
 
-function isRunning(pid: number): boolean {
+export function isRunning(pid: number): boolean {
     try {
         return pid > 0 && pid !== process.pid && process.kill(pid, 0);
     } catch {

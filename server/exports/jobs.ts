@@ -28,7 +28,10 @@ export async function findJob({ db }: Context, userId: string, id: string): Prom
 
 function checkLength(request: ExportRequest): void {
     if ((totalFrames(request) * 1000) / FRAMES_PER_SECOND <= API_LIMITS.exportMs) return;
-    throw new Refused('too-large', `A video lasts at most ${API_LIMITS.exportMs / 60_000} minutes.`);
+    throw new Refused(
+        'too-large',
+        `A video lasts at most ${API_LIMITS.exportMs / 60_000} minutes.`,
+    );
 }
 
 export async function submitJob(

@@ -31,7 +31,11 @@ export async function openQueue(db: Database, settings: Settings): Promise<Rende
     const workers: string[] = [];
     return {
         async add(sql, exportId) {
-            await boss.send(QUEUE, { exportId }, { db: forBoss(sql), expireInSeconds, retryDelay: 5 });
+            await boss.send(
+                QUEUE,
+                { exportId },
+                { db: forBoss(sql), expireInSeconds, retryDelay: 5 },
+            );
         },
         wake: () => workers.forEach((worker) => boss.notifyWorker(worker)),
         async addWorker(handle) {

@@ -16,7 +16,10 @@ const STRAY_AFTER_MS = 10 * 60_000;
 export async function rescueJobs(context: Context): Promise<void> {
     for (const turn of await selectSilentAttempts(context.db, SILENCE_SECONDS)) {
         if (turn.attempt < MOST_ATTEMPTS) await requeue(context, turn);
-        else await endAttempt(context, turn, { error: 'The server kept stopping. Try again later.' });
+        else
+            await endAttempt(context, turn, {
+                error: 'The server kept stopping. Try again later.',
+            });
         await context.store.remove([{ userId: turn.userId, id: scratchOf(turn) }]);
     }
 }
@@ -43,7 +46,8 @@ export async function deleteExpired(context: Context): Promise<void> {
     const { db, store, settings } = context;
     await deleteExpiredTokens(db);
     await store.remove(await deleteUnusedMedia(db, settings.KEEP_HOURS));
-    for (const job of await selectOldExports(db, settings.KEEP_HOURS)) await removeJob(context, job);
+    for (const job of await selectOldExports(db, settings.KEEP_HOURS))
+        await removeJob(context, job);
     for (const name of await readdir(store.root)) {
         if (z.uuid().safeParse(name).success) await sweepAccount(context, name);
     }

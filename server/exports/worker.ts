@@ -62,7 +62,7 @@ async function renderWatched(
         touchExport(db, turn, progress).then(
             (wanted) => wanted || halt.abort(new Problem('The export was cancelled.')),
             // The database may be back by the next beat. If not, another worker takes over.
-() => {},
+            () => {},
         );
     }, HEARTBEAT_MS);
     const allowed = counted(settings.RENDER_MINUTES, 'minute');
@@ -100,7 +100,9 @@ export async function workOn(context: Context, id: string, closing: AbortSignal)
         closing.throwIfAborted();
         const result = store.path(turn.userId, await renderWatched(context, turn, request, halt));
         const { size: bytes } = await stat(result);
-        await endAttempt(context, turn, { bytes }, () => rename(result, store.path(turn.userId, id)));
+        await endAttempt(context, turn, { bytes }, () =>
+            rename(result, store.path(turn.userId, id)),
+        );
     } catch (error) {
         if (closing.aborted) await requeue(context, turn);
         else await endAttempt(context, turn, { error: messageFor(error) });

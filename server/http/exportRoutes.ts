@@ -30,7 +30,7 @@ export function addExportRoutes(app: FastifyInstance, context: Context): void {
             .header('Content-Disposition', `attachment; filename="${name}"`)
             .type(type)
             .header('Content-Length', bytes)
-.send(file.createReadStream());
+            .send(file.createReadStream());
     });
     app.delete('/exports/:id', async (request, reply) => {
         await removeJob(context, await jobIn(request));

@@ -10,7 +10,11 @@ const UPLOADS_AT_ONCE = 16;
 /** What a form may add around its file. */
 const FORM_BYTES = 4096;
 
-async function receive(context: Context, userId: string, request: FastifyRequest): Promise<Uploaded> {
+async function receive(
+    context: Context,
+    userId: string,
+    request: FastifyRequest,
+): Promise<Uploaded> {
     const announced = Number(request.headers['content-length'] ?? 0) - FORM_BYTES;
     if (announced > 0) await checkRoom(context.db, context.settings, userId, announced);
     await context.store.makeFolder(userId);

@@ -26,11 +26,20 @@ export async function checkRoom(
 ): Promise<void> {
     checkSize(settings, bytes);
     const used = await selectUsage(sql, userId);
-    if (used.bytes + bytes <= settings.ACCOUNT_BYTES && used.files < API_LIMITS.accountFiles) return;
+    if (used.bytes + bytes <= settings.ACCOUNT_BYTES && used.files < API_LIMITS.accountFiles)
+        return;
     throw new Refused(
         'over-quota',
         `An account can have ${sizeText(settings.ACCOUNT_BYTES)} in ${API_LIMITS.accountFiles} files on the server at a time. Let other exports finish, or export fewer steps.`,
     );
+}
+
+async function* chunksOf(content: Readable): AsyncIterable<Buffer> {
+    try {
+        yield* content;
+    } catch {
+        throw new Refused('invalid', 'The upload broke off.');
+    }
 }
 
 export async function saveUpload(
@@ -49,7 +58,7 @@ export async function saveUpload(
         }
     }
     try {
-        await pipeline(content, withinLimit, createWriteStream(path));
+        await pipeline(withinLimit(chunksOf(content)), createWriteStream(path));
         const kind = kindOf(await buffer(createReadStream(path, { end: SIGNATURE_BYTES - 1 })));
         if (!kind) throw new Refused('invalid', 'Send a PNG, JPEG, MP4, MOV or WebM file.', 415);
         await db.transaction(async (sql) => {
@@ -64,7 +73,11 @@ export async function saveUpload(
     return { id, remoteUrl: `/media/${id}` };
 }
 
-export async function removeUpload({ db, store }: Context, userId: string, id: string): Promise<void> {
+export async function removeUpload(
+    { db, store }: Context,
+    userId: string,
+    id: string,
+): Promise<void> {
     const removed = await deleteMedia(db, userId, id);
     if (removed.length === 0) throw new NotFound();
     await store.remove(removed);

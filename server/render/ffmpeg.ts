@@ -10,6 +10,9 @@ export type Args = readonly (string | number)[];
 const INSTALL =
     'GIF and video export need ffmpeg, with ffprobe and libx264, on the server. Install it there (apt install ffmpeg, or brew install ffmpeg) and try again.';
 
+/** ffmpeg mentions this and carries on, which would freeze the rest of a clip. */
+const CUT_OFF = /partial file|ended prematurely/;
+
 /** ffmpeg gave up on its input. What it said is for the log, not for the author. */
 export class Unreadable extends Error {
     override name = 'Unreadable';
@@ -49,7 +52,7 @@ export async function run<T>(
         });
         signal.throwIfAborted();
         const result = await reading;
-        if (code !== 0) throw failureFrom(said, killedBy);
+        if (code !== 0 || CUT_OFF.test(said)) throw failureFrom(said, killedBy);
         return result;
     } finally {
         signal.removeEventListener('abort', kill);

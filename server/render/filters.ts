@@ -70,7 +70,8 @@ export function placeOfClip(clip: ExportClip, video: VideoFacts, frame: ExportFr
 
 /** Covers and crop come before any scaling, which would spread hidden pixels past their edges. */
 export function clipPicture(clip: ExportClip, video: VideoFacts, frame: ExportFrame): string {
-    const area = ({ left, top, width, height }: PixelBox) => `x=${left}:y=${top}:w=${width}:h=${height}`;
+    const area = ({ left, top, width, height }: PixelBox) =>
+        `x=${left}:y=${top}:w=${width}:h=${height}`;
     const covers = clip.covers.flatMap((cover) => {
         const box = pixelsAround(cover, video);
         // To drawbox, a width of 0 means the whole picture.

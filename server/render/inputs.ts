@@ -30,7 +30,12 @@ export function kindOfUpload({ uploads }: Studio, id: string): MediaKind {
 
 /** The format is stated and never guessed, so an upload cannot act as a playlist of other files. */
 function reader(kind: MediaKind, source: string): Args {
-    const limits = ['-protocol_whitelist', 'file,concat', '-max_pixels', API_LIMITS.sourceSide ** 2];
+    const limits = [
+        '-protocol_whitelist',
+        'file,concat',
+        '-max_pixels',
+        API_LIMITS.sourceSide ** 2,
+    ];
     return [...READERS[kind], ...limits, '-i', source];
 }
 
@@ -86,7 +91,9 @@ export async function probeVideo(studio: Studio, id: string): Promise<VideoFacts
         throw new BadUpload(`its clip is over ${API_LIMITS.sourceSide} pixels across`);
     }
     const pixelShape = stream.sample_aspect_ratio ?? 1;
-    const sideways = stream.side_data_list.some(({ rotation = 0 }) => Math.abs(rotation) % 180 === 90);
+    const sideways = stream.side_data_list.some(
+        ({ rotation = 0 }) => Math.abs(rotation) % 180 === 90,
+    );
     return {
         ...(sideways
             ? { width: height, height: width, pixelShape: 1 / pixelShape }

@@ -43,7 +43,8 @@ export function partsOf(studio: Studio, step: ExportStep, frames: number): Part[
     const runs: [Piece, ...Piece[]][] = [];
     for (const piece of pieces) {
         const run = runs.at(-1);
-        if (run && run.length < STILLS_PER_PART && formatOf(run[0]) === formatOf(piece)) run.push(piece);
+        if (run && run.length < STILLS_PER_PART && formatOf(run[0]) === formatOf(piece))
+            run.push(piece);
         else runs.push([piece]);
     }
     return runs.map((run) => ({ pieces: run, frames: run.reduce((sum, p) => sum + p.frames, 0) }));
@@ -60,7 +61,9 @@ function framesKept({ pieces, frames }: Part): { count: number; filter: string }
 
 /** In frames of moving video. */
 export function weightOf(part: Part): number {
-    return part.pieces[0].kind === 'video' ? part.frames : 5 * part.pieces.length + framesKept(part).count / 2;
+    return part.pieces[0].kind === 'video'
+        ? part.frames
+        : 5 * part.pieces.length + framesKept(part).count / 2;
 }
 
 /** An input, and its filters before and after the caption is added. */
@@ -97,7 +100,10 @@ async function stillSource(
         step.video &&
         placeOfClip(step, await probeVideo(studio, step.video.media), frame);
     return {
-        input: ['-xerror', ...picturesInput(studio, [first.media, ...rest.map(({ media }) => media)])],
+        input: [
+            '-xerror',
+            ...picturesInput(studio, [first.media, ...rest.map(({ media }) => media)]),
+        ],
         before: place ? placed(place, frame) : fitted(frame, 'yuv'),
         after: stillTiming([first, ...rest].map(({ frames }) => frames)),
     };
@@ -127,5 +133,6 @@ export async function encodePart(
         ],
         (frames) => studio.onProgress(frames / kept.count),
     );
-    if (written !== kept.count) throw new Unreadable(`Only ${written} of ${kept.count} frames came.`);
+    if (written !== kept.count)
+        throw new Unreadable(`Only ${written} of ${kept.count} frames came.`);
 }

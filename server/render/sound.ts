@@ -27,6 +27,8 @@ async function laySound(
         'asetpts=PTS-STARTPTS',
         // Fills the gaps that a busy recorder leaves, after which all sound would come early.
         `aresample=${RATE}:async=1:min_hard_comp=0.015:first_pts=0`,
+        // Left to itself, ffmpeg makes a mono voice quieter in stereo.
+        'pan=stereo|FL<FL+FC|FR<FR+FC',
         `atrim=end_sample=${samples}`,
         `afade=t=in:ns=${FADE}`,
         `afade=t=out:ns=${FADE}:ss=${Math.max(0, samples - FADE)}`,
@@ -60,6 +62,17 @@ export async function encodeSound(
         if (from >= stepEnd) continue;
         await forStep(step, index, () => laySound(studio, media, track, from, stepEnd - from));
     }
-    await ffmpeg(studio, [...RAW, '-i', raw, '-c:a', 'aac', '-aac_coder', 'fast', '-b:a', '128k', output]);
+    await ffmpeg(studio, [
+        ...RAW,
+        '-i',
+        raw,
+        '-c:a',
+        'aac',
+        '-aac_coder',
+        'fast',
+        '-b:a',
+        '128k',
+        output,
+    ]);
     await rm(track);
 }

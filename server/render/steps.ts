@@ -12,7 +12,11 @@ export function stepName(step: ExportStep, index: number): string {
 }
 
 /** Runs work on a step so that a fault in its uploads names it. */
-export async function forStep<T>(step: ExportStep, index: number, work: () => Promise<T>): Promise<T> {
+export async function forStep<T>(
+    step: ExportStep,
+    index: number,
+    work: () => Promise<T>,
+): Promise<T> {
     try {
         return await work();
     } catch (error) {

@@ -23,7 +23,9 @@ export async function renderVideo(request: ExportRequest, studio: Studio): Promi
         );
         for (const part of parts) {
             const name = `${playlist.length}.mp4`;
-            playlist.push(`file ${name}\nduration ${(part.frames / FRAMES_PER_SECOND).toFixed(6)}\n`);
+            playlist.push(
+                `file ${name}\nduration ${(part.frames / FRAMES_PER_SECOND).toFixed(6)}\n`,
+            );
             tasks.push({
                 weight: weightOf(part),
                 run: (own) =>
