@@ -1,5 +1,6 @@
 import type { Annotation } from '@/core/markup/annotation';
 import type { Db } from './database';
+import { insertRows, type Row } from './rows';
 
 // What a kind holds beyond these is kept as JSON in `details`.
 const COLUMNS = [
@@ -17,29 +18,24 @@ const COLUMNS = [
 ] as const;
 
 const COLUMN_LIST = COLUMNS.map((column) => `"${column}"`).join(', ');
-const ROW_PLACES = `(?, ?, ?${', ?'.repeat(COLUMNS.length)})`;
 
-// Well under SQLite's limit on the values in one statement.
-const ROWS_PER_INSERT = 200;
+type AnnotationRow = Row & { readonly details: string };
 
-type Cell = string | number | null;
-type Row = Record<(typeof COLUMNS)[number], Cell> & { details: string };
-
-function fromRow({ details, ...cells }: Row): Annotation {
+function fromRow({ details, ...cells }: AnnotationRow): Annotation {
     const present = Object.entries(cells).filter(([, cell]) => cell !== null);
     return { ...Object.fromEntries(present), ...JSON.parse(details) };
 }
 
-function toCells(annotation: Annotation): Cell[] {
+function toRow(annotation: Annotation): AnnotationRow {
     const details: Record<string, unknown> = { ...annotation };
-    const cells = COLUMNS.map((column) => (details[column] ?? null) as Cell);
+    const cells = Object.fromEntries(COLUMNS.map((column) => [column, details[column] ?? null]));
     COLUMNS.forEach((column) => delete details[column]);
-    return [JSON.stringify(details), ...cells];
+    return { ...(cells as Row), details: JSON.stringify(details) };
 }
 
 /** A step's annotations, back to front. */
 export async function selectAnnotations(db: Db, stepId: string): Promise<Annotation[]> {
-    const rows = await db.getAllAsync<Row>(
+    const rows = await db.getAllAsync<AnnotationRow>(
         `SELECT details, ${COLUMN_LIST} FROM annotations WHERE stepId = ? ORDER BY layer`,
         stepId,
     );
@@ -51,7 +47,7 @@ export async function selectGuideAnnotations(
     db: Db,
     guideId: string,
 ): Promise<Map<string, Annotation[]>> {
-    const rows = await db.getAllAsync<Row & { stepId: string }>(
+    const rows = await db.getAllAsync<AnnotationRow & { stepId: string }>(
         `SELECT stepId, details, ${COLUMN_LIST} FROM annotations
          WHERE stepId IN (SELECT id FROM steps WHERE guideId = ?) ORDER BY layer`,
         guideId,
@@ -71,12 +67,6 @@ export async function replaceAnnotations(
     annotations: readonly Annotation[],
 ): Promise<void> {
     await db.runAsync('DELETE FROM annotations WHERE stepId = ?', stepId);
-    for (let first = 0; first < annotations.length; first += ROWS_PER_INSERT) {
-        const batch = annotations.slice(first, first + ROWS_PER_INSERT);
-        await db.runAsync(
-            `INSERT INTO annotations (stepId, layer, details, ${COLUMN_LIST})
-             VALUES ${batch.map(() => ROW_PLACES).join(', ')}`,
-            batch.flatMap((annotation, index) => [stepId, first + index, ...toCells(annotation)]),
-        );
-    }
+    const rows = annotations.map((annotation, layer) => ({ ...toRow(annotation), stepId, layer }));
+    await insertRows(db, 'annotations', rows);
 }

@@ -9,17 +9,16 @@ interface FileColumn {
     readonly guideId: string;
 }
 
+const GUIDE_OF_STEP = '(SELECT guideId FROM steps WHERE id = stepId)';
+
 /** Every column that names a file. A file that none of them names is deleted. */
 const FILE_COLUMNS: readonly FileColumn[] = [
     { table: 'steps', column: 'imageUri', guideId: 'guideId' },
     { table: 'steps', column: 'videoUri', guideId: 'guideId' },
     { table: 'steps', column: 'thumbnailUri', guideId: 'guideId' },
     { table: 'recordings', column: 'localUri', guideId: 'guideId' },
-    {
-        table: 'markup_drafts',
-        column: 'imageUri',
-        guideId: '(SELECT guideId FROM steps WHERE id = stepId)',
-    },
+    { table: 'markup_drafts', column: 'imageUri', guideId: GUIDE_OF_STEP },
+    { table: 'markup_drafts', column: 'videoUri', guideId: GUIDE_OF_STEP },
     { table: 'export_jobs', column: 'fileUri', guideId: 'guideId' },
 ];
 

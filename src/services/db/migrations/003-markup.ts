@@ -20,6 +20,7 @@ CREATE TABLE annotations (
 CREATE TABLE markup_drafts (
     stepId TEXT PRIMARY KEY REFERENCES steps ON DELETE CASCADE,
     imageUri TEXT,
+    videoUri TEXT,
     markup TEXT NOT NULL
 );
 `;
