@@ -1,4 +1,4 @@
-import { clamp, type Size, type UnitBox, type UnitPoint } from '../geometry';
+import { clamp, fitInside, type Size, type UnitBox, type UnitPoint } from '../geometry';
 
 /** A place in the picture's own pixels. */
 export interface Point {
@@ -98,6 +98,12 @@ export function keptInside(rect: Rect, room: Rect): Rect {
         x: Math.max(room.x, Math.min(rect.x, rightOf(room) - rect.width)),
         y: Math.max(room.y, Math.min(rect.y, bottomOf(room) - rect.height)),
     };
+}
+
+/** The largest area of `content`'s shape in the middle of `room`. */
+export function centeredIn(content: Size, room: Size): Rect {
+    const size = fitInside(content, room);
+    return { x: (room.width - size.width) / 2, y: (room.height - size.height) / 2, ...size };
 }
 
 /** Every pixel that `rect` touches. */
