@@ -11,3 +11,29 @@ export function trimFault({ startMs, endMs }: TimeWindow, durationMs: number): s
     if (!(endMs - startMs >= SHORTEST_CLIP_MS)) return 'Minimum 1 second';
     return startMs < 0 || endMs > durationMs ? 'The trim lies outside the recording' : null;
 }
+
+export type Edge = keyof TimeWindow;
+
+/** Moves one edge. It pushes the other ahead of it, so the two never cross. */
+export function withEdgeAt(window: TimeWindow, edge: Edge, timeMs: number): TimeWindow {
+    return edge === 'startMs'
+        ? { startMs: timeMs, endMs: Math.max(window.endMs, timeMs) }
+        : { startMs: Math.min(window.startMs, timeMs), endMs: timeMs };
+}
+
+/** The time whose frame shows what an edge keeps. */
+export function timeShownFor(window: TimeWindow, edge: Edge): number {
+    return edge === 'startMs' ? window.startMs : Math.max(0, window.endMs - 1);
+}
+
+/** Cuts a window at rising times, passing over any cut that would leave too short a piece. */
+export function cutAt(window: TimeWindow, timesMs: readonly number[]): TimeWindow[] {
+    const pieces: TimeWindow[] = [];
+    let { startMs } = window;
+    for (const endMs of timesMs) {
+        if (Math.min(endMs - startMs, window.endMs - endMs) < SHORTEST_CLIP_MS) continue;
+        pieces.push({ startMs, endMs });
+        startMs = endMs;
+    }
+    return [...pieces, { startMs, endMs: window.endMs }];
+}

@@ -10,6 +10,8 @@ export interface PlaybackState {
     readonly status: 'loading' | 'ready' | 'failed';
     readonly timeMs: number;
     readonly playing: boolean;
+    /** A finger is moving the playhead. */
+    readonly dragged: boolean;
     readonly held: HeldFrame | null;
 }
 
@@ -36,6 +38,7 @@ export async function openPlayback(path: MediaPath): Promise<Playback> {
         status: 'loading',
         timeMs: 0,
         playing: false,
+        dragged: false,
         held: null,
     }));
     let view: VideoView | null = null;
@@ -57,7 +60,7 @@ export async function openPlayback(path: MediaPath): Promise<Playback> {
             player.pause();
         }
         underWay = false;
-        state.setState({ timeMs, playing: false, held: null });
+        state.setState({ timeMs, dragged, playing: false, held: null });
         if (state.getState().status === 'ready') transport.show(timeMs, dragged);
     }
 
@@ -66,7 +69,7 @@ export async function openPlayback(path: MediaPath): Promise<Playback> {
     async function playFrom(timeMs: number): Promise<void> {
         const started = run;
         underWay = false;
-        state.setState({ timeMs, playing: true });
+        state.setState({ timeMs, dragged: false, playing: true });
         if (state.getState().status !== 'ready') return;
         const allowed = await transport.playFrom(timeMs);
         if (run !== started) return;

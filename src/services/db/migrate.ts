@@ -4,10 +4,11 @@ import { GUIDES } from './migrations/001-guides';
 import { RECORDINGS } from './migrations/002-recordings';
 import { MARKUP } from './migrations/003-markup';
 import { EXPORTS } from './migrations/004-exports';
+import { PICKS } from './migrations/005-picks';
 import { inTransaction } from './transaction';
 
 // A released migration never changes: add another after it.
-const MIGRATIONS = [GUIDES, RECORDINGS, MARKUP, EXPORTS];
+const MIGRATIONS = [GUIDES, RECORDINGS, MARKUP, EXPORTS, PICKS];
 
 export async function migrate(db: SQLiteDatabase): Promise<void> {
     const stored = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version');

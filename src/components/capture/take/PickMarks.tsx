@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { DARK } from '@/components/ui/look';
+import type { Picks } from '@/core/guide/picks';
+import type { TimeView } from '@/core/guide/timeView';
+import { AtTime, overStretch } from './Timeline';
+
+const { tw } = DARK;
+
+/** On the timeline: a pin for each marked frame and a bar for each clip. */
+export function PickMarks({ picks, view }: { picks: Picks; view: TimeView }): ReactNode {
+    return (
+        <>
+            {picks.clips.map(({ id, startMs, endMs }) => (
+                <View key={id} style={[overStretch(view, startMs, endMs), tw`bottom-0 h-1.5`]}>
+                    <View style={tw`mx-px flex-1 rounded-full bg-accent`} />
+                </View>
+            ))}
+            {picks.frames.map(({ timeMs }) => (
+                <AtTime key={timeMs} view={view} timeMs={timeMs}>
+                    <View style={tw`-mt-2.5 h-2.5 w-2.5 rounded-full bg-accent`} />
+                    <View style={tw`w-0.5 flex-1 bg-brand`} />
+                </AtTime>
+            ))}
+        </>
+    );
+}
