@@ -24,7 +24,7 @@ export interface Picks {
 }
 
 /** A frame that stands for a screen shown from `fromMs` to `toMs`. */
-interface SuggestedFrame extends FramePick {
+export interface SuggestedFrame extends FramePick {
     readonly fromMs: number;
     readonly toMs: number;
 }

@@ -25,23 +25,23 @@ interface Props {
     title: string;
     noun: string;
     query: UseQueryResult<Cutting | null>;
+    /** Where the playhead starts. */
+    timeMs?: number;
     /** Draws its own Stage. */
     children: (open: OpenTake) => ReactNode;
 }
 
 /** Opens a take's file for the Frame Picker or Video Trim, or says why it cannot. */
-export function TakeStage({ title, noun, query, children }: Props): ReactNode {
+export function TakeStage({ noun, query, ...opening }: Props): ReactNode {
     const leave = useLeave(query.data ? `/guide/${query.data.guideId}` : '/');
     return (
         <>
             {/* The swipe that goes back would take drags from the timeline. */}
             <Stack.Screen options={{ gestureEnabled: false }} />
             {query.data ? (
-                <Opening key={query.data.take.localUri} cutting={query.data} {...{ title, leave }}>
-                    {children}
-                </Opening>
+                <Opening key={query.data.take.localUri} cutting={query.data} leave={leave} {...opening} />
             ) : (
-                <Stage title={title} onClose={leave}>
+                <Stage title={opening.title} onClose={leave}>
                     <Loaded query={query} noun={noun}>
                         {() => null}
                     </Loaded>
@@ -51,13 +51,15 @@ export function TakeStage({ title, noun, query, children }: Props): ReactNode {
     );
 }
 
-type OpeningProps = Pick<Props, 'title' | 'children'> & Pick<OpenTake, 'cutting' | 'leave'>;
+type OpeningProps = Omit<Props, 'noun' | 'query'> & Pick<OpenTake, 'cutting' | 'leave'>;
 
-function Opening({ title, cutting, leave, children }: OpeningProps): ReactNode {
+function Opening({ title, cutting, leave, timeMs = 0, children }: OpeningProps): ReactNode {
     const { tw, colors } = DARK;
     const { handle: frames, error } = useOpened(browseFrames, cutting.take.localUri);
     const { handle: playback } = useOpened(openPlayback, cutting.take.localUri);
     const inFront = useIsFocused();
+    const firstMs = Math.min(timeMs, cutting.take.durationMs - 1);
+    useEffect(() => playback?.show(firstMs), [playback, firstMs]);
     useEffect(() => void (inFront || playback?.pause()), [inFront, playback]);
 
     if (frames && playback) return children({ cutting, frames, playback, leave });
