@@ -69,7 +69,7 @@ export async function openPlayback(path: MediaPath): Promise<Playback> {
     async function playFrom(timeMs: number): Promise<void> {
         const started = run;
         underWay = false;
-        state.setState({ timeMs, dragged: false, playing: true });
+        state.setState({ timeMs, dragged: false, playing: true, held: null });
         if (state.getState().status !== 'ready') return;
         const allowed = await transport.playFrom(timeMs);
         if (run !== started) return;

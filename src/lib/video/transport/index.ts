@@ -1,3 +1,4 @@
+import type { VideoThumbnail } from 'expo-video';
 import { Platform } from 'react-native';
 import { secondsOf } from '../frameIndex';
 import { openFrames } from '../frames';
@@ -26,6 +27,7 @@ const openIosTransport: OpenTransport = ({ player }) => {
 /** ExoPlayer shows the first frame at or after a time, which may be the next screen. */
 const openAndroidTransport: OpenTransport = ({ path, player, hold }) => {
     const opening = openFrames(path);
+    let last: { frameMs: number; picture?: VideoThumbnail } | undefined;
     let latest = 0;
 
     // The player reports a file that cannot be read, so lookups need not.
@@ -41,13 +43,22 @@ const openAndroidTransport: OpenTransport = ({ path, player, hold }) => {
         player.currentTime = secondsOf(Math.max(0, frameMs - 1));
     }
 
+    // A loop asks for the same picture each time round.
+    async function pictureOf(frameMs: number): Promise<VideoThumbnail | undefined> {
+        if (last?.frameMs !== frameMs) {
+            const [picture] = await player.generateThumbnailsAsync([secondsOf(frameMs)]);
+            last?.picture?.release();
+            last = { frameMs, picture };
+        }
+        return last.picture;
+    }
+
     async function playFrom(timeMs: number): Promise<void> {
         const turn = ++latest;
         const frames = await opening;
         const untilMs = await frames.frameAfter(timeMs);
         if (untilMs !== null && untilMs - timeMs > NOTICEABLE_MS) {
-            const seconds = secondsOf(await frames.frameAt(timeMs));
-            const [picture] = await player.generateThumbnailsAsync([seconds]);
+            const picture = await pictureOf(await frames.frameAt(timeMs));
             if (picture && turn === latest) hold({ picture, untilMs });
         }
         if (turn !== latest) return;
@@ -65,6 +76,7 @@ const openAndroidTransport: OpenTransport = ({ path, player, hold }) => {
             ),
         close() {
             latest++;
+            last?.picture?.release();
             opening.then((frames) => frames.close(), ignore);
         },
     };
