@@ -1,110 +1,57 @@
-import type { Size } from '@/core/geometry';
-import type { Clip, MediaPath, NewStep, Picture, Step } from '@/core/guide/model';
-import {
-    inTimeOrder,
-    isClip,
-    startOf,
-    type ClipPick,
-    type Picks,
-    type TakePick,
-} from '@/core/guide/picks';
-import { checkedCaption } from '@/core/guide/titles';
-import { trimFault } from '@/core/guide/trim';
+import type { UnitBox } from '@/core/geometry';
+import type { NewStep, Step } from '@/core/guide/model';
+import { inTimeOrder, isClip, type Picks, type TakePick } from '@/core/guide/picks';
+import type { Annotation } from '@/core/markup/annotation';
+import { withCopies } from '@/core/markup/covers';
+import { FIRST_STROKE_WIDTH } from '@/core/markup/sizes';
 import { Problem } from '@/core/problem';
-import { stopIfCancelled, type WorkOptions } from '@/core/work';
-import { FRAME_EXTENSION, withFrames, type Frames } from '@/lib/video/frames';
-import { markupFor } from './cutMarkup';
-import { discardPicks, type Cutting } from './cutting';
-import { replaceAnnotations, selectAnnotations } from './db/annotations';
+import type { WorkOptions } from '@/core/work';
+import { newId } from '@/lib/ids';
+import { usePreferences } from '@/stores/preferences';
+import { withCuts, type Cut } from './cuts';
+import type { Cutting } from './cutting';
+import { selectAnnotations } from './db/annotations';
 import { read, write, type Db } from './db/database';
 import { deletePicks } from './db/picks';
 import { checkStepLimit } from './db/stepOrder';
-import { changeStep, insertSteps, requireStep } from './db/steps';
+import { changeStep, insertSteps, requireStep, type StepChanges } from './db/steps';
 import { stageReplacement } from './markup';
-import { holdMedia, releaseMedia } from './media';
-import { newMediaPath } from './mediaPaths';
+import { releaseMedia } from './media';
+import { addToStep, inheritedRedactions } from './redactions';
 
-/** A pick with its picture on disk. */
-export interface Cut {
-    readonly pick: TakePick;
-    readonly picture: Picture;
-    /** The first and last moments of the take that show the same frames as the pick. */
-    readonly shownFromMs: number;
-    readonly shownToMs: number;
+function highlightsOn(tapArea: UnitBox | null): Annotation[] {
+    const { highlightTaps, markupColor: color } = usePreferences.getState();
+    if (!tapArea || !highlightTaps) return [];
+    const look = { color, strokeWidth: FIRST_STROKE_WIDTH, filled: false };
+    return [{ ...tapArea, ...look, kind: 'rect', id: newId(), order: 0 }];
 }
 
-function checkPick({ take }: Cutting, pick: TakePick): void {
-    if (isClip(pick)) {
-        const fault = trimFault(pick, take.durationMs);
-        if (fault) throw new Problem(fault);
-        checkedCaption(pick.caption);
-    } else if (!(pick.timeMs >= 0 && pick.timeMs <= take.durationMs)) {
-        throw new Problem('That frame lies outside the recording.');
-    }
+function contentOf({ take }: Cutting, { pick, picture }: Cut): NewStep & StepChanges {
+    if (!isClip(pick)) return { picture };
+    const { startMs: trimStartMs, endMs: trimEndMs, caption } = pick;
+    const muted = pick.muted || !take.hasAudio;
+    return { picture, caption, clip: { videoUri: take.localUri, trimStartMs, trimEndMs, muted } };
 }
 
-async function cutOf(
-    { take, recording }: Cutting,
-    frames: Frames,
-    pick: TakePick,
-    file: Size & { imageUri: MediaPath },
-): Promise<Cut> {
-    const nextMs = await frames.frameAfter(isClip(pick) ? pick.endMs - 1 : pick.timeMs);
-    return {
-        pick,
-        picture: { ...file, sourceRecordingId: recording?.id ?? null, frameTimeMs: startOf(pick) },
-        shownFromMs: Math.min(await frames.frameAt(startOf(pick)), startOf(pick)),
-        shownToMs: nextMs === null ? take.durationMs : nextMs - 1,
-    };
-}
+const coversFor = (db: Db, { picture, shownFromMs, shownToMs }: Cut): Promise<Annotation[]> =>
+    inheritedRedactions(db, picture.sourceRecordingId, shownFromMs, shownToMs);
 
-/** Writes each pick's picture and hands them to `use`. Those that it stores no row for are deleted. */
-async function withCuts<Result>(
+/** Steps cut from a video step hide all that it hides. */
+async function newSteps(
+    db: Db,
     cutting: Cutting,
-    picks: readonly TakePick[],
-    options: WorkOptions,
-    use: (cuts: Cut[]) => Promise<Result>,
-): Promise<Result> {
-    picks.forEach((pick) => checkPick(cutting, pick));
-    const wanted = picks.map((pick) => ({
-        pick,
-        timeMs: startOf(pick),
-        path: newMediaPath(FRAME_EXTENSION),
-    }));
-    const letGo = holdMedia([cutting.take.localUri, ...wanted.map(({ path }) => path)]);
-    try {
-        const cuts = await withFrames(cutting.take.localUri, async (frames) => {
-            const { width, height } = await frames.save(wanted, options);
-            return Promise.all(
-                wanted.map(({ pick, path }) =>
-                    cutOf(cutting, frames, pick, { imageUri: path, width, height }),
-                ),
-            );
-        });
-        stopIfCancelled(options.signal);
-        return await use(cuts);
-    } finally {
-        await letGo();
-    }
-}
-
-function clipOf({ take }: Cutting, { startMs, endMs, muted }: ClipPick): Clip {
-    return {
-        videoUri: take.localUri,
-        trimStartMs: startMs,
-        trimEndMs: endMs,
-        muted: muted || !take.hasAudio,
-    };
-}
-
-async function newSteps(db: Db, cutting: Cutting, cuts: readonly Cut[]): Promise<NewStep[]> {
+    cuts: readonly Cut[],
+    parent?: Step,
+): Promise<NewStep[]> {
+    const parents = parent ? await selectAnnotations(db, parent.id) : [];
     const steps: NewStep[] = [];
     for (const cut of cuts) {
-        const { pick, picture } = cut;
+        const highlights = isClip(cut.pick) ? [] : highlightsOn(cut.pick.tapArea);
+        const annotations = [...parents, ...(await coversFor(db, cut)), ...highlights];
         steps.push({
-            picture,
-            ...(isClip(pick) && { clip: clipOf(cutting, pick), caption: pick.caption }),
-            ...(await markupFor(db, cutting, cut)),
+            ...contentOf(cutting, cut),
+            crop: parent?.crop ?? null,
+            annotations: withCopies([], annotations, newId),
         });
     }
     return steps;
@@ -126,6 +73,11 @@ export async function addPicks(
     );
 }
 
+function widens(pick: TakePick, step: Step): boolean {
+    if (!isClip(pick) || step.type !== 'video') return true;
+    return pick.startMs < step.trimStartMs || pick.endMs > step.trimEndMs;
+}
+
 /** Gives a video step the earliest of the clips. The other picks become steps around it. */
 export async function retrimStep(
     cutting: Cutting,
@@ -135,47 +87,50 @@ export async function retrimStep(
 ): Promise<void> {
     const { guideId } = cutting;
     const ordered = inTimeOrder(picks);
-    const own = ordered.findIndex(isClip);
-    if (own === -1) throw new Problem('A video step needs a clip.');
+    const place = ordered.findIndex(isClip);
+    if (place === -1) throw new Problem('A video step needs a clip.');
     await read((db) => checkStepLimit(db, guideId, ordered.length - 1));
     const outdated = await withCuts(cutting, ordered, options, (cuts) =>
         write(async (db) => {
-            const { order } = await requireStep(db, stepId);
-            const steps = await newSteps(db, cutting, cuts);
-            const { annotations = [], ...changes } = steps[own] as NewStep;
-            const unhiding = (await selectAnnotations(db, stepId)).filter(
-                ({ kind }) => kind !== 'redact',
-            );
+            const step = await requireStep(db, stepId);
+            const own = cuts[place] as Cut;
+            const covers = widens(own.pick, step) ? await coversFor(db, own) : [];
+            const before = await newSteps(db, cutting, cuts.slice(0, place), step);
+            const after = await newSteps(db, cutting, cuts.slice(place + 1), step);
+            await insertSteps(db, guideId, after, step.order + 1);
+            await insertSteps(db, guideId, before, step.order);
             await deletePicks(db, cutting);
-            await insertSteps(db, guideId, steps.slice(own + 1), order + 1);
-            await insertSteps(db, guideId, steps.slice(0, own), order);
-            await replaceAnnotations(db, stepId, [...annotations, ...unhiding]);
-            return changeStep(db, stepId, changes);
+            await addToStep(db, stepId, covers);
+            return changeStep(db, stepId, contentOf(cutting, own));
         }),
     );
     await releaseMedia(outdated);
 }
 
 /**
- * Gives a step a new frame or clip. Markup that was placed on the old one may now be misplaced,
- * so the change waits as a draft until Annotate saves it. Resolves to whether it waits.
+ * Gives a step a new frame or clip. What was drawn on the old one may now be misplaced, so the
+ * change waits as a draft until Annotate saves it. Only a clip with nothing hidden is changed at
+ * once. Resolves to whether the change waits.
  */
-export async function replaceWithPick(
+export function replaceWithPick(
     cutting: Cutting,
     stepId: string,
     pick: TakePick,
     options: WorkOptions = {},
 ): Promise<boolean> {
     return withCuts(cutting, [pick], options, async (cuts) => {
-        const [{ picture, clip, caption, annotations = [] }] = (await read((db) =>
-            newSteps(db, cutting, cuts),
-        )) as [NewStep];
-        const waits = !clip || annotations.length > 0 || isMarkedUp(cutting);
-        if (waits) await stageReplacement(stepId, { ...picture, clip }, { caption, annotations });
-        else await releaseMedia(await write((db) => changeStep(db, stepId, { picture, clip, caption })));
-        await discardPicks(cutting);
+        const cut = cuts[0] as Cut;
+        const { picture, clip, caption } = contentOf(cutting, cut);
+        const { waits, outdated } = await write(async (db) => {
+            const { crop } = await requireStep(db, stepId);
+            const markup = [...(await selectAnnotations(db, stepId)), ...(await coversFor(db, cut))];
+            const waits = !clip || crop !== null || markup.length > 0;
+            const changes = waits ? { caption } : { picture, clip, caption };
+            await deletePicks(db, cutting);
+            return { waits, outdated: await changeStep(db, stepId, changes) };
+        });
+        if (waits) await stageReplacement(stepId, { ...picture, clip });
+        await releaseMedia(outdated);
         return waits;
     });
 }
-
-const isMarkedUp = ({ step }: Cutting): boolean => Boolean(step?.crop || step?.annotations.length);
