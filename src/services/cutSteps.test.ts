@@ -19,9 +19,17 @@ const COVER = { ...BOX, id: 'c', kind: 'redact', color: '#111111', strokeWidth: 
 const COVERED = [expect.objectContaining({ ...BOX, kind: 'redact' })];
 
 const frame = (timeMs, tapArea = null) => ({ timeMs, tapArea });
-const clip = (startMs, endMs, more = {}) => ({ id: startMs, startMs, endMs, caption: '', muted: false, ...more });
+const clip = (startMs, endMs, more = {}) => ({
+    id: startMs,
+    startMs,
+    endMs,
+    caption: '',
+    muted: false,
+    ...more,
+});
 const picks = (frames, clips = []) => ({ frames, clips });
-const cover = (stepId, crop = null) => saveMarkup(stepId, { annotations: [COVER], crop, caption: '' });
+const cover = (stepId, crop = null) =>
+    saveMarkup(stepId, { annotations: [COVER], crop, caption: '' });
 const storedFiles = async () => (await files.list(mediaFolder())).length;
 
 async function cuttingOf(file = numberedVideo()) {
@@ -40,8 +48,17 @@ test('frames and clips of one take become steps in time order, at the place aske
 
     const added = await addPicks(cutting, chosen, { at: 0 });
 
-    expect(await numberedSteps(cutting.guideId)).toEqual(['image 3', 'image 60', 'video 75', 'image 117']);
-    expect(added[2]).toMatchObject({ videoUri: cutting.take.localUri, trimEndMs: 4000, caption: 'Pay' });
+    expect(await numberedSteps(cutting.guideId)).toEqual([
+        'image 3',
+        'image 60',
+        'video 75',
+        'image 117',
+    ]);
+    expect(added[2]).toMatchObject({
+        videoUri: cutting.take.localUri,
+        trimEndMs: 4000,
+        caption: 'Pay',
+    });
     expect((await getTakeCutting(cutting.recording.id, 'image')).keptPicks).toBeNull();
 });
 
@@ -97,7 +114,12 @@ test('splitting a step, and taking a frame from it, keeps its covers and crop on
     await retrimStep(await getClipCutting(step.id), step.id, pieces);
 
     const steps = await listSteps(cutting.guideId);
-    expect(await numberedSteps(cutting.guideId)).toEqual(['image 30', 'video 30', 'video 60', 'image 117']);
+    expect(await numberedSteps(cutting.guideId)).toEqual([
+        'image 30',
+        'video 30',
+        'video 60',
+        'image 117',
+    ]);
     expect(steps[1]).toMatchObject({ id: step.id, trimEndMs: 2000, muted: true });
     expect(steps.map(({ crop }) => crop)).toEqual([BOX, BOX, BOX, null]);
     expect(await annotationsIn(cutting)).toEqual([COVERED, COVERED, COVERED, []]);
@@ -119,7 +141,9 @@ test('a new clip replaces a plain one at once, but waits for a check of a covere
     const replacing = await getTakeCutting(silent.id, 'video', step.id);
 
     expect(await replaceWithPick(replacing, step.id, clip(1000, 2000))).toBe(false);
-    expect(await listSteps(cutting.guideId)).toMatchObject([{ videoUri: silent.localUri, muted: true }]);
+    expect(await listSteps(cutting.guideId)).toMatchObject([
+        { videoUri: silent.localUri, muted: true },
+    ]);
 
     await cover(step.id);
     expect(await replaceWithPick(replacing, step.id, clip(3000, 4000))).toBe(true);

@@ -123,7 +123,10 @@ export function replaceWithPick(
         const { picture, clip, caption } = contentOf(cutting, cut);
         const { waits, outdated } = await write(async (db) => {
             const { crop } = await requireStep(db, stepId);
-            const markup = [...(await selectAnnotations(db, stepId)), ...(await coversFor(db, cut))];
+            const markup = [
+                ...(await selectAnnotations(db, stepId)),
+                ...(await coversFor(db, cut)),
+            ];
             const waits = !clip || crop !== null || markup.length > 0;
             const changes = waits ? { caption } : { picture, clip, caption };
             await deletePicks(db, cutting);

@@ -73,4 +73,3 @@ export async function withCuts<Result>(
         await letGo();
     }
 }
-

@@ -1,19 +1,17 @@
-import { readFileSync, writeFileSync } from 'node:fs';
-import { fileURLToPath, pathToFileURL } from 'node:url';
-import { convertPicture, NativePicture, newCacheFile, takeFile } from './native/pictures';
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { convertPicture, NativePicture, savePicture } from './native/pictures';
 
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' };
 
 class ImageRef extends NativePicture {
     async saveAsync({ format = SaveFormat.JPEG, base64 = false } = {}) {
-        let file = newCacheFile('ImageManipulator', 'png');
-        if (format === SaveFormat.PNG) writeFileSync(file, this.png);
-        else file = convertPicture(this.png, format === SaveFormat.JPEG ? 'jpg' : format);
+        const uri = savePicture(this.png, format);
         return {
-            uri: pathToFileURL(file).href,
+            uri,
             width: this.width,
             height: this.height,
-            base64: base64 ? readFileSync(file, 'base64') : null,
+            base64: base64 ? readFileSync(fileURLToPath(uri), 'base64') : null,
         };
     }
 }
@@ -41,7 +39,7 @@ class Context {
         if (typeof source !== 'string' && filters.length === 0) return new ImageRef(source.png);
         const bytes = typeof source === 'string' ? readFileSync(fileURLToPath(source)) : source.png;
         try {
-            return new ImageRef(takeFile(convertPicture(bytes, 'png', filters)));
+            return new ImageRef(convertPicture(bytes, 'png', filters));
         } catch {
             throw new Error('Could not load the image');
         }

@@ -1,8 +1,7 @@
-import { pathToFileURL } from 'node:url';
 import { Platform } from 'react-native';
 import {
     closest,
-    convertPicture,
+    savePicture,
     decodeFrames,
     inspectVideo,
     lastAtOrBefore,
@@ -17,7 +16,7 @@ export async function getThumbnailAsync(uri: string, { time = 0 } = {}) {
             : lastAtOrBefore(video, time / 1000);
     const [png] = decodeFrames(video, [place]);
     return {
-        uri: pathToFileURL(convertPicture(png, 'jpg')).href,
+        uri: savePicture(png, 'jpeg'),
         width: png.readUInt32BE(16),
         height: png.readUInt32BE(20),
     };

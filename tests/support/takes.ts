@@ -6,7 +6,7 @@ import { createGuide } from '@/services/guides';
 import { listSteps } from '@/services/steps';
 import { importTake } from '@/services/takes/importTake';
 import { newCacheFile } from '../fakes/native/pictures';
-import { frameNumbers } from './numberedVideo';
+import { pictureNumbers } from './videoForms';
 
 export function importCopy(guideId: string, file: string) {
     const copy = newCacheFile('ImagePicker', 'mp4');
@@ -22,7 +22,7 @@ export async function takeInNewGuide(file: string) {
 
 /** Each step's kind and the number on its stored picture, such as "image 30". */
 export async function numberedSteps(guideId: string) {
-    const described = async ({ type, imageUri }) =>
-        `${type} ${frameNumbers(await files.read(imageUri))}`;
-    return Promise.all((await listSteps(guideId)).map(described));
+    const steps = await listSteps(guideId);
+    const pictures = await Promise.all(steps.map(({ imageUri }) => files.read(imageUri)));
+    return pictureNumbers(pictures).map((number, at) => `${steps[at].type} ${number}`);
 }

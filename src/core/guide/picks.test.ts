@@ -1,5 +1,16 @@
 import fc from 'fast-check';
-import { inTimeOrder, nextClipWindow, NO_PICKS, startOf, unmarked, withClip, withClipCut, withMark, withMarkMoved, withSuggestions } from './picks';
+import {
+    inTimeOrder,
+    nextClipWindow,
+    NO_PICKS,
+    startOf,
+    unmarked,
+    withClip,
+    withClipCut,
+    withMark,
+    withMarkMoved,
+    withSuggestions,
+} from './picks';
 
 const AREA = { x: 0.1, y: 0.2, w: 0.3, h: 0.1 };
 const SUGGESTIONS = [

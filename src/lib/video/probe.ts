@@ -16,6 +16,8 @@ export interface VideoFacts extends Size {
     readonly codec: VideoCodec | null;
 }
 
+// A whole file may state a length that is a few frames more than it holds.
+const MOST_MISSING_SECONDS = 1;
 const TRIAL_SIZE = { width: 32, height: 32 };
 const CODEC_NAMES: Partial<Record<VideoCodec, string>> = { avc: 'H.264', hevc: 'HEVC (H.265)' };
 
@@ -40,7 +42,9 @@ async function checkDecodes(path: MediaPath, track: InputVideoTrack): Promise<vo
 
 async function readFacts(path: MediaPath, media: Input): Promise<VideoFacts> {
     const track = await pictureTrack(media);
-    if (!(await new EncodedPacketSink(track).getPacket(Infinity))) throw cutOff();
+    const seconds = await media.computeDuration();
+    const statedSeconds = (await media.getDurationFromMetadata()) ?? seconds;
+    if (statedSeconds - seconds > MOST_MISSING_SECONDS) throw cutOff();
     await checkDecodes(path, track);
     let audioTrackCount = 0;
     for (const sound of await media.getAudioTracks()) {
@@ -49,7 +53,7 @@ async function readFacts(path: MediaPath, media: Input): Promise<VideoFacts> {
     }
     return {
         ...(await uprightSize(track)),
-        durationMs: Math.round((await media.computeDuration()) * 1000),
+        durationMs: Math.round(seconds * 1000),
         hasAudio: audioTrackCount > 0,
         audioTrackCount,
         codec: await track.getCodec(),

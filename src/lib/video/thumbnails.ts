@@ -39,7 +39,8 @@ function thumbnailsOf(frames: Frames): Thumbnails {
                 made.set(keyMs, await frames.keyFrameThumbnail(keyMs, LONG_SIDE));
             }
             answer(request, made.get(frameMs));
-            if (waiting.has(request)) wanted.set(frameMs, [...(wanted.get(frameMs) ?? []), request]);
+            if (waiting.has(request))
+                wanted.set(frameMs, [...(wanted.get(frameMs) ?? []), request]);
         }
         const timesMs = [...wanted.keys()].sort((a, b) => a - b);
         for await (const address of frames.thumbnails([...timesMs], LONG_SIDE)) {

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { livePlayers } from '../../../tests/fakes/expo-video';
 import { missingCodecs, NativePicture } from '../../../tests/fakes/native/pictures';
 import { frameNumbers, generatedFile, numberedVideo } from '../../../tests/support/numberedVideo';
-import { reorderedVideo, rotatedVideo, stillStretchVideo } from '../../../tests/support/videoForms';
+import { pictureNumbers, reorderedVideo, rotatedVideoBytes, stillStretchVideo } from '../../../tests/support/videoForms';
 import { files } from '../files';
 import { withFrames } from './frames';
 import { openPlayback } from './playback';
@@ -17,7 +17,7 @@ async function savedNumbers(timesMs) {
     const size = await withFrames(PATH, (frames) => frames.save(wanted));
     expect(size).toEqual({ width: 360, height: 800 });
     const saved = await Promise.all(wanted.map(({ path }) => files.read(path)));
-    return saved.flatMap((bytes) => frameNumbers(bytes));
+    return pictureNumbers(saved);
 }
 
 async function until(condition) {
@@ -36,7 +36,7 @@ describe('saved frames', () => {
     });
 
     test('are upright when the file is stored on its side', async () => {
-        await store(rotatedVideo());
+        await files.write(PATH, rotatedVideoBytes());
         expect(await savedNumbers([1000])).toEqual([30]);
     });
 });
@@ -56,7 +56,7 @@ test('a strip tile shows its own stretch even when the file has one key frame', 
     const frames = await browseFrames(PATH);
     const tile = (fromMs, toMs) => new Promise((receive) => frames.request(fromMs, toMs, receive));
     const addresses = await Promise.all([tile(0, 499), tile(2000, 2499), tile(3500, 3999)]);
-    const numbers = addresses.flatMap((address) => frameNumbers(readFileSync(new URL(address))));
+    const numbers = pictureNumbers(addresses.map((address) => readFileSync(new URL(address))));
     frames.close();
     expect(numbers).toEqual([0, 29, 105]);
     expect(() => readFileSync(new URL(addresses[0]))).toThrow('ENOENT');
@@ -64,18 +64,23 @@ test('a strip tile shows its own stretch even when the file has one key frame', 
 
 describe('probing', () => {
     test('gives the upright size, the length and whether there is sound', async () => {
-        await store(rotatedVideo());
+        await files.write(PATH, rotatedVideoBytes());
         const facts = { width: 360, height: 800, durationMs: 4000, hasAudio: false };
         expect(await probeVideo(PATH)).toMatchObject(facts);
     });
 
-    const streamable = () => generatedFile('mp4', '-i', numberedVideo(), '-c', 'copy', '-movflags', 'faststart');
+    const streamable = () =>
+        generatedFile('mp4', '-i', numberedVideo(), '-c', 'copy', '-movflags', 'faststart');
     test.each([
         ['a text file', () => store(__filename), 'not a video'],
         ['an empty file', () => store(__filename, 0), 'not a video'],
         ['a file that lacks its index', () => store(numberedVideo(), 20_000), 'cut off'],
         ['a file that lacks its end', () => store(streamable(), 20_000), 'cut off'],
-        ['sound alone', () => store(generatedFile('mp4', '-i', numberedVideo(), '-vn', '-c', 'copy')), 'no picture'],
+        [
+            'sound alone',
+            () => store(generatedFile('mp4', '-i', numberedVideo(), '-vn', '-c', 'copy')),
+            'no picture',
+        ],
         ['no file', () => undefined, 'missing'],
     ])('names the cause for %s', async (_, prepare, cause) => {
         await prepare();
@@ -98,7 +103,12 @@ describe('playback', () => {
     afterEach(() => playback.close());
 
     test('pauses on the frame that would be saved', async () => {
-        for (const [timeMs, place] of [[2900, 29], [67, 2], [66, 1], [3000, 30]]) {
+        for (const [timeMs, place] of [
+            [2900, 29],
+            [67, 2],
+            [66, 1],
+            [3000, 30],
+        ]) {
             playback.show(timeMs);
             await until(() => playback.player.shownFrame === place);
             expect(playback.state.getState()).toMatchObject({ timeMs, playing: false });

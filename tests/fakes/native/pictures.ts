@@ -1,12 +1,36 @@
 import { execFileSync } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
-import { mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { createHash, randomUUID } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Paths } from 'expo-file-system';
 
-export const run = (program: string, args: string[]) =>
-    execFileSync(program, ['-v', 'error', ...args], { encoding: 'utf8', stdio: 'pipe' });
+const ENCODERS = {
+    png: ['-c:v', 'png', '-compression_level', '1'],
+    jpeg: ['-c:v', 'mjpeg', '-q:v', '2'],
+    webp: ['-c:v', 'libwebp'],
+};
+const PNG_END = Buffer.from('49454e44ae426082', 'hex');
+const ANSWERS = join(tmpdir(), 'guide-test-media', 'answers');
+
+/** What a program prints for this input. Tests ask for the same frames again and again. */
+function output(program: string, args: string[], source: string | Buffer): Buffer {
+    const piped = typeof source !== 'string';
+    const question = createHash('sha1').update(piped ? source : readFileSync(source));
+    const answer = join(ANSWERS, question.update([program, ...args].join('\n')).digest('hex'));
+    if (existsSync(answer)) return readFileSync(answer);
+    const printed = execFileSync(program, ['-v', 'error', '-i', piped ? '-' : source, ...args], {
+        input: piped ? source : undefined,
+        stdio: 'pipe',
+        maxBuffer: 1e9,
+    });
+    const unfinished = join(ANSWERS, randomUUID());
+    mkdirSync(ANSWERS, { recursive: true });
+    writeFileSync(unfinished, printed);
+    renameSync(unfinished, answer);
+    return printed;
+}
 
 export function newCacheFile(folder: string, extension: string) {
     const parent = join(fileURLToPath(Paths.cache.uri), folder);
@@ -39,12 +63,6 @@ export class NativePicture {
     }
 }
 
-export function takeFile(file: string) {
-    const bytes = readFileSync(file);
-    rmSync(file);
-    return bytes;
-}
-
 export interface FakeVideo {
     file: string;
     codec: string;
@@ -59,7 +77,7 @@ export function inspectVideo(uri: string): FakeVideo {
     const file = fileURLToPath(uri);
     const entries = 'packet=pts_time,flags:stream=codec_name:format=duration';
     const { packets, streams, format } = JSON.parse(
-        run('ffprobe', ['-select_streams', 'v:0', '-show_entries', entries, '-of', 'json', file]),
+        `${output('ffprobe', ['-select_streams', 'v:0', '-show_entries', entries, '-of', 'json'], file)}`,
     );
     const frames = packets
         .filter(({ flags }) => !flags.includes('D'))
@@ -87,23 +105,28 @@ export function closest({ frames }: FakeVideo, time: number, keysOnly = false) {
 export function decodeFrames(video: FakeVideo, places: number[], filters: string[] = []) {
     const wanted = [...new Set(places)].sort((a, b) => a - b);
     const select = `select='${wanted.map((place) => `eq(n,${place})`).join('+')}'`;
-    const pattern = newCacheFile('decoding', '%d.png');
     // prettier-ignore
-    run('ffmpeg', [
-        '-i', video.file, '-vf', [select, ...filters].join(','), '-fps_mode', 'passthrough',
-        '-frames:v', `${wanted.length}`, '-pix_fmt', 'rgb24', '-compression_level', '1', pattern,
-    ]);
-    const decoded = wanted.map((_, at) => takeFile(pattern.replace('%d', `${at + 1}`)));
+    let rest = output('ffmpeg', [
+        '-vf', [select, ...filters].join(','), '-vsync', 'passthrough', '-frames:v', `${wanted.length}`,
+        '-pix_fmt', 'rgb24', ...ENCODERS.png, '-f', 'image2pipe', '-',
+    ], video.file);
+    const decoded = wanted.map(() => {
+        const png = rest.subarray(0, rest.indexOf(PNG_END) + PNG_END.length);
+        rest = rest.subarray(png.length);
+        return png;
+    });
     return places.map((place) => decoded[wanted.indexOf(place)]);
 }
 
-export function convertPicture(picture: Buffer, extension: string, filters: string[] = []) {
-    const file = newCacheFile('ImageManipulator', extension);
-    const options = extension === 'jpg' ? ['-q:v', '2'] : [];
-    const chain = ['-vf', ['null', ...filters].join(',')];
-    execFileSync('ffmpeg', ['-v', 'error', '-i', '-', ...chain, ...options, file], {
-        input: picture,
-        stdio: 'pipe',
-    });
-    return file;
+export function convertPicture(picture: Buffer, format: string, filters: string[] = []) {
+    const chain = ['null', ...filters].join(',');
+    const args = ['-vf', chain, '-frames:v', '1', ...ENCODERS[format], '-f', 'image2pipe', '-'];
+    return output('ffmpeg', args, picture);
+}
+
+/** Writes a picture where the native libraries do, and gives its address. */
+export function savePicture(png: Buffer, format: string) {
+    const file = newCacheFile('ImageManipulator', format.replace('jpeg', 'jpg'));
+    writeFileSync(file, format === 'png' ? png : convertPicture(png, format));
+    return pathToFileURL(file).href;
 }

@@ -6,12 +6,10 @@ import { DARK } from '@/components/ui/look';
 import { PillButton } from '@/components/ui/PillButton';
 import { Stage } from '@/components/ui/Stage';
 import { Words } from '@/components/ui/Words';
-import type { Recording } from '@/core/guide/model';
-import { inTimeOrder, isClip, startOf, unmarked, without, withSuggestions } from '@/core/guide/picks';
+import { inTimeOrder, isClip, startOf, without } from '@/core/guide/picks';
 import { counted } from '@/core/text';
 import { usePicks } from '@/hooks/useCutting';
 import { useLongSave } from '@/hooks/useLongSave';
-import { useSuggestions } from '@/hooks/useSuggestions';
 import { addPicks } from '@/services/cutSteps';
 import { markShownFrame } from '../take/marking';
 import { PickTray } from '../take/PickTray';
@@ -22,21 +20,18 @@ import { switchTo } from '../take/takeRoutes';
 import type { OpenTake } from '../take/TakeStage';
 import { WorkDialog } from '../take/WorkDialog';
 import { FrameControls } from './FrameControls';
-import { HighlightsSwitch, MarkNudges, TapHighlight } from './MarkTools';
+import { MarkNudges } from './MarkTools';
 
 const { tw } = DARK;
 
 export function FramePicker({ open, at }: { open: OpenTake; at?: number }): ReactNode {
     const { cutting, playback, leave } = open;
     const [picks, change] = usePicks(cutting);
-    const { suggestions, progress, done } = useSuggestions(cutting.recording as Recording);
     const ordered = inTimeOrder(picks);
     const current = useStore(playback.state, ({ timeMs, playing }) =>
         playing ? undefined : ordered.find((pick) => startOf(pick) === timeMs),
     );
     const mark = current && !isClip(current) ? current : undefined;
-    const offered = unmarked(picks, suggestions);
-    const anyTaps = [...suggestions, ...picks.frames].some(({ tapArea }) => tapArea);
 
     const adding = useLongSave(
         (options) => {
@@ -50,32 +45,16 @@ export function FramePicker({ open, at }: { open: OpenTake; at?: number }): Reac
         },
     );
 
-    function markSuggestions(): void {
-        change((before) => withSuggestions(before, suggestions));
-        if (offered[0]) playback.show(offered[0].timeMs);
-    }
-
     const preview = (
         <TakePreview
             open={open}
-            leftTools={mark && <MarkNudges {...{ open, mark, suggestions, change }} />}
-            rightTools={anyTaps && <HighlightsSwitch />}
-            overlay={() => mark?.tapArea && <TapHighlight area={mark.tapArea} />}
+            leftTools={mark && <MarkNudges {...{ open, mark, change }} suggestions={[]} />}
         />
     );
     const footer = (
         <>
             <RoomNote stepCount={cutting.stepCount} adding={ordered.length} />
             <View style={tw`flex-row flex-wrap justify-end gap-2`}>
-                {offered.length > 0 && (
-                    <PillButton
-                        label={`Use ${counted(offered.length, 'suggestion')}`}
-                        kind="outlined"
-                        size="small"
-                        style={tw`grow`}
-                        onPress={markSuggestions}
-                    />
-                )}
                 <PillButton
                     label={`Add ${counted(ordered.length, 'step')}`}
                     size="small"
@@ -85,11 +64,6 @@ export function FramePicker({ open, at }: { open: OpenTake; at?: number }): Reac
                 />
             </View>
         </>
-    );
-    const finding = !done && (
-        <Words role="progressbar" aria-label="Finding steps" aria-valuenow={Math.floor(progress * 100)} variant="meta" tone="muted" numberOfLines={1}>
-            {`Finding steps ${Math.floor(progress * 100)}%`}
-        </Words>
     );
 
     return (
@@ -106,11 +80,7 @@ export function FramePicker({ open, at }: { open: OpenTake; at?: number }): Reac
                 />
             }>
             <TakeLayout preview={preview} footer={footer}>
-                <FrameControls
-                    open={open}
-                    picks={picks}
-                    suggestedMs={offered.map(({ timeMs }) => timeMs)}
-                    readout={finding}>
+                <FrameControls open={open} picks={picks}>
                     <PillButton
                         label="Mark frame"
                         icon={mark ? 'bookmark' : 'bookmark-outline'}

@@ -22,7 +22,12 @@ export function MarkNudges({ open, mark, suggestions, change }: Props): ReactNod
     const { frames, playback, cutting } = open;
 
     async function nudge(direction: Direction): Promise<void> {
-        const timeMs = await neighbourFrame(frames, mark.timeMs, direction, cutting.take.durationMs);
+        const timeMs = await neighbourFrame(
+            frames,
+            mark.timeMs,
+            direction,
+            cutting.take.durationMs,
+        );
         change((picks) =>
             markAt(picks, mark.timeMs) ? withMarkMoved(picks, mark, timeMs, suggestions) : picks,
         );
@@ -31,8 +36,16 @@ export function MarkNudges({ open, mark, suggestions, change }: Props): ReactNod
 
     return (
         <>
-            <Tool label="Nudge earlier" icon="arrow-back" onPress={() => attempt(() => nudge(-1))} />
-            <Tool label="Nudge later" icon="arrow-forward" onPress={() => attempt(() => nudge(1))} />
+            <Tool
+                label="Nudge earlier"
+                icon="arrow-back"
+                onPress={() => attempt(() => nudge(-1))}
+            />
+            <Tool
+                label="Nudge later"
+                icon="arrow-forward"
+                onPress={() => attempt(() => nudge(1))}
+            />
         </>
     );
 }

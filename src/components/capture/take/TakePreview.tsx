@@ -16,7 +16,7 @@ interface Props {
     leftTools?: ReactNode;
     rightTools?: ReactNode;
     /** Drawn over the picture, in a box of exactly its size. */
-    overlay?: (size: Size) => ReactNode;
+    overlay?: ReactNode;
 }
 
 /** The picture, as large as it fits. Tools stand beside it, or below a wide one, never over it. */
@@ -38,7 +38,7 @@ export function TakePreview({ open, leftTools, rightTools, overlay }: Props): Re
                         aria-label="Preview"
                         style={[tw`justify-center overflow-hidden rounded-lg bg-raised`, size]}>
                         <PlaybackView playback={open.playback} />
-                        {overlay?.(size)}
+                        {overlay}
                         {failed && (
                             <Words variant="secondary" tone="muted" style={tw`p-2 text-center`}>
                                 This device cannot play this recording.

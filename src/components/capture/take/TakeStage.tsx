@@ -39,7 +39,12 @@ export function TakeStage({ noun, query, ...opening }: Props): ReactNode {
             {/* The swipe that goes back would take drags from the timeline. */}
             <Stack.Screen options={{ gestureEnabled: false }} />
             {query.data ? (
-                <Opening key={query.data.take.localUri} cutting={query.data} leave={leave} {...opening} />
+                <Opening
+                    key={query.data.take.localUri}
+                    cutting={query.data}
+                    leave={leave}
+                    {...opening}
+                />
             ) : (
                 <Stage title={opening.title} onClose={leave}>
                     <Loaded query={query} noun={noun}>

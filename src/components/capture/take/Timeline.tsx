@@ -33,7 +33,8 @@ export function AtTime({ view, timeMs, children }: AtTimeProps): ReactNode {
     const fraction = fractionAt(view, timeMs);
     if (fraction < 0 || fraction > 1) return null;
     return (
-        <View style={[tw`absolute inset-y-0 -ml-2 w-4 items-center`, { left: `${fraction * 100}%` }]}>
+        <View
+            style={[tw`absolute inset-y-0 -ml-2 w-4 items-center`, { left: `${fraction * 100}%` }]}>
             {children}
         </View>
     );

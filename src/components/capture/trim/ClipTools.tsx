@@ -1,15 +1,17 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import type { Recording } from '@/core/guide/model';
-import { nextClipId, nextClipWindow, withClip, withClipCut, type ClipPick, type Picks } from '@/core/guide/picks';
+import { type ReactNode } from 'react';
+import {
+    nextClipId,
+    nextClipWindow,
+    withClip,
+    withClipCut,
+    type ClipPick,
+    type Picks,
+} from '@/core/guide/picks';
 import { cutAt } from '@/core/guide/trim';
-import { clipBoundaries } from '@/core/suggest/clipBoundaries';
 import type { ChangePicks } from '@/hooks/useCutting';
-import { useLoudness } from '@/hooks/useLoudness';
-import { useSuggestions } from '@/hooks/useSuggestions';
 import { showToast } from '@/stores/prompts';
 import { Tool } from '../take/TakePreview';
 import type { OpenTake } from '../take/TakeStage';
-import { WorkDialog } from '../take/WorkDialog';
 
 interface Props {
     open: OpenTake;
@@ -22,8 +24,7 @@ interface Props {
 /** The three ways to get more clips from one take. */
 export function ClipTools({ open, picks, clip, change, select }: Props): ReactNode {
     const { playback } = open;
-    const { take, recording } = open.cutting;
-    const [finding, setFinding] = useState(false);
+    const { take } = open.cutting;
 
     function splitHere(): void {
         playback.pause();
@@ -43,43 +44,10 @@ export function ClipTools({ open, picks, clip, change, select }: Props): ReactNo
         playback.show(window.startMs);
     }
 
-    function splitAtSteps(timesMs: number[]): void {
-        setFinding(false);
-        const count = cutAt(clip, timesMs).length;
-        if (count === 1) return showToast('No change of screen was found in this clip.');
-        change((before) => withClipCut(before, clip, timesMs));
-        playback.show(clip.startMs);
-        showToast(`Split into ${count} clips`, { label: 'Undo', run: () => change(() => picks) });
-    }
-
     return (
         <>
             <Tool label="Split here" icon="cut-outline" onPress={splitHere} />
             <Tool label="Add clip" icon="add-circle-outline" onPress={addClip} />
-            {recording && take.hasAudio && (
-                <Tool label="Split into clips" icon="sparkles-outline" onPress={() => setFinding(true)} />
-            )}
-            {recording && finding && (
-                <FindingCuts recording={recording} onFound={splitAtSteps} cancel={() => setFinding(false)} />
-            )}
         </>
     );
-}
-
-interface FindingProps {
-    recording: Recording;
-    onFound: (timesMs: number[]) => void;
-    cancel: () => void;
-}
-
-function FindingCuts({ recording, onFound, cancel }: FindingProps): ReactNode {
-    const { suggestions, progress, done } = useSuggestions(recording);
-    const loudness = useLoudness(recording);
-    const ready = done && !loudness.isPending;
-    const finish = useEffectEvent(() => {
-        const clips = clipBoundaries(suggestions, loudness.data ?? null, recording.durationMs);
-        onFound(clips.map(({ startMs }) => startMs));
-    });
-    useEffect(() => void (ready && finish()), [ready]);
-    return <WorkDialog title="Finding steps" progress={progress} cancel={cancel} />;
 }

@@ -49,7 +49,9 @@ export function TrimControls({ open, picks, clip, onTrim }: Props): ReactNode {
     }
 
     const nudge = (edge: Edge, direction: Direction): Promise<boolean> =>
-        attempt(async () => move(edge, await nudgedEdge(frames, clip[edge], direction, durationMs)));
+        attempt(async () =>
+            move(edge, await nudgedEdge(frames, clip[edge], direction, durationMs)),
+        );
 
     function moveToPlayhead(edge: Edge): void {
         const { timeMs, playing } = playback.state.getState();
@@ -82,7 +84,11 @@ export function TrimControls({ open, picks, clip, onTrim }: Props): ReactNode {
 
     return (
         <>
-            <TransportBar open={open} view={view} onZoom={zoom} onPlay={() => playback.play(clip, true)}>
+            <TransportBar
+                open={open}
+                view={view}
+                onZoom={zoom}
+                onPlay={() => playback.play(clip, true)}>
                 <Words
                     role={fault ? 'alert' : undefined}
                     variant="label"
@@ -97,8 +103,15 @@ export function TrimControls({ open, picks, clip, onTrim }: Props): ReactNode {
                 <View style={tw`-my-1.5`}>
                     <Timeline open={open} view={view}>
                         {loudness && <Waveform {...{ loudness, view }} muted={clip.muted} />}
-                        <View style={[overStretch(view, 0, shown.startMs), tw`inset-y-0 bg-black/60`]} />
-                        <View style={[overStretch(view, shown.endMs, durationMs), tw`inset-y-0 bg-black/60`]} />
+                        <View
+                            style={[overStretch(view, 0, shown.startMs), tw`inset-y-0 bg-black/60`]}
+                        />
+                        <View
+                            style={[
+                                overStretch(view, shown.endMs, durationMs),
+                                tw`inset-y-0 bg-black/60`,
+                            ]}
+                        />
                         <PickMarks picks={without(picks, clip)} view={view} />
                         <WindowFrame view={view} window={shown} />
                     </Timeline>
@@ -117,7 +130,12 @@ export function TrimControls({ open, picks, clip, onTrim }: Props): ReactNode {
 function WindowFrame({ view, window }: { view: TimeView; window: TimeWindow }): ReactNode {
     return (
         <>
-            <View style={[overStretch(view, window.startMs, window.endMs), tw`inset-y-0 border-t-2 border-b-2 border-accent`]} />
+            <View
+                style={[
+                    overStretch(view, window.startMs, window.endMs),
+                    tw`inset-y-0 border-t-2 border-b-2 border-accent`,
+                ]}
+            />
             <AtTime view={view} timeMs={window.startMs}>
                 <View style={tw`-mt-3 w-1 flex-1 bg-accent`} />
             </AtTime>
@@ -138,14 +156,27 @@ interface EdgeButtonsProps {
 function EdgeButtons({ name, timeMs, onHere, onNudge }: EdgeButtonsProps): ReactNode {
     return (
         <View style={tw`flex-1 flex-row items-center rounded-full bg-fill`}>
-            <IconButton label={`${name} one frame earlier`} icon="chevron-back" size={20} onPress={() => onNudge(-1)} />
-            <Tap label={`${name} here`} style={tw`flex-1 items-center justify-center`} onPress={onHere}>
+            <IconButton
+                label={`${name} one frame earlier`}
+                icon="chevron-back"
+                size={20}
+                onPress={() => onNudge(-1)}
+            />
+            <Tap
+                label={`${name} here`}
+                style={tw`flex-1 items-center justify-center`}
+                onPress={onHere}>
                 <Words variant="label" maxFontSizeMultiplier={1.1}>{`${name} here`}</Words>
                 <Words variant="meta" tone="muted" maxFontSizeMultiplier={1.3} style={EVEN_DIGITS}>
                     {clockText(timeMs, 2)}
                 </Words>
             </Tap>
-            <IconButton label={`${name} one frame later`} icon="chevron-forward" size={20} onPress={() => onNudge(1)} />
+            <IconButton
+                label={`${name} one frame later`}
+                icon="chevron-forward"
+                size={20}
+                onPress={() => onNudge(1)}
+            />
         </View>
     );
 }

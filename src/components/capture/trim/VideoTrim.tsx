@@ -1,13 +1,23 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { ClipCovers } from '@/components/player/ClipCovers';
 import { Field } from '@/components/ui/Field';
 import { DARK } from '@/components/ui/look';
 import { PillButton } from '@/components/ui/PillButton';
 import { Stage } from '@/components/ui/Stage';
 import { Words } from '@/components/ui/Words';
 import { TEXT_LIMITS } from '@/core/guide/model';
-import { inTimeOrder, isClip, markAt, startOf, withClip, without, type ClipPick, type TakePick } from '@/core/guide/picks';
+import {
+    inTimeOrder,
+    isClip,
+    markAt,
+    startOf,
+    withClip,
+    without,
+    type ClipPick,
+    type TakePick,
+} from '@/core/guide/picks';
 import { trimFault } from '@/core/guide/trim';
 import { counted } from '@/core/text';
 import { usePicks } from '@/hooks/useCutting';
@@ -28,7 +38,7 @@ const { tw } = DARK;
 
 export function VideoTrim({ open, at }: { open: OpenTake; at?: number }): ReactNode {
     const { cutting, playback } = open;
-    const { take, purpose } = cutting;
+    const { take, purpose, step } = cutting;
     const [picks, change] = usePicks(cutting, (kept) =>
         kept.clips.length > 0 ? kept : withClip(kept, openingClip(cutting)),
     );
@@ -37,7 +47,9 @@ export function VideoTrim({ open, at }: { open: OpenTake; at?: number }): ReactN
     const ordered = inTimeOrder(picks);
     const clips = ordered.filter(isClip);
     const clip = (clips.find(({ id }) => id === clipId) ?? clips[0]) as ClipPick;
-    const mark = useStore(playback.state, (now) => (now.playing ? undefined : markAt(picks, now.timeMs)));
+    const mark = useStore(playback.state, (now) =>
+        now.playing ? undefined : markAt(picks, now.timeMs),
+    );
     const faulty = clips.find((other) => trimFault(other, take.durationMs));
     const adding = ordered.length - Number(purpose !== 'add');
 
@@ -57,6 +69,7 @@ export function VideoTrim({ open, at }: { open: OpenTake; at?: number }): ReactN
     const preview = (
         <TakePreview
             open={open}
+            overlay={step && <ClipCovers step={{ ...take, annotations: step.annotations }} />}
             leftTools={several && <ClipTools {...{ open, picks, clip, change, select }} />}
             rightTools={
                 <>
@@ -68,7 +81,11 @@ export function VideoTrim({ open, at }: { open: OpenTake; at?: number }): ReactN
                         onPress={() => changeClip({ muted: !clip.muted })}
                     />
                     {several && (
-                        <Tool label="Mark frame" icon="image-outline" onPress={() => markShownFrame(open, change)} />
+                        <Tool
+                            label="Mark frame"
+                            icon="image-outline"
+                            onPress={() => markShownFrame(open, change)}
+                        />
                     )}
                 </>
             }
@@ -122,7 +139,11 @@ export function VideoTrim({ open, at }: { open: OpenTake; at?: number }): ReactN
                             picks={picks}
                             current={mark ?? clip}
                             onVisit={visit}
-                            onRemove={mark || clips.length > 1 ? (pick) => change((before) => without(before, pick)) : undefined}
+                            onRemove={
+                                mark || clips.length > 1
+                                    ? (pick) => change((before) => without(before, pick))
+                                    : undefined
+                            }
                         />
                     </View>
                 )}

@@ -37,7 +37,10 @@ export function Waveform({ loudness: { levels, stepMs }, view, muted }: Props): 
                 <View
                     key={bar}
                     style={[
-                        tw.style('min-h-px flex-1 rounded-full', muted ? 'bg-gray-600' : 'bg-white'),
+                        tw.style(
+                            'min-h-px flex-1 rounded-full',
+                            muted ? 'bg-gray-600' : 'bg-white',
+                        ),
                         { height: `${height * 100}%` },
                     ]}
                 />
