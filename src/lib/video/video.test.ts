@@ -2,7 +2,12 @@ import { readFileSync } from 'node:fs';
 import { livePlayers } from '../../../tests/fakes/expo-video';
 import { missingCodecs, NativePicture } from '../../../tests/fakes/native/pictures';
 import { frameNumbers, generatedFile, numberedVideo } from '../../../tests/support/numberedVideo';
-import { pictureNumbers, reorderedVideo, rotatedVideoBytes, stillStretchVideo } from '../../../tests/support/videoForms';
+import {
+    pictureNumbers,
+    reorderedVideo,
+    rotatedVideoBytes,
+    stillStretchVideo,
+} from '../../../tests/support/videoForms';
 import { files } from '../files';
 import { withFrames } from './frames';
 import { openPlayback } from './playback';
