@@ -1,21 +1,22 @@
-import { clamp } from '../geometry';
 import { plateColors } from '../paint/colors';
 import { LINE_HEIGHT, type TextBlock } from '../paint/typesetter';
 import type { Tooltip, TooltipPlacement } from './annotation';
+import { spotsOn, type Spot } from './bubbleSpots';
 import {
-    between,
     bottomOf,
     encloses,
     grown,
+    joined,
     overlaps,
     rightOf,
     shared,
+    around,
     type Point,
     type Rect,
 } from './rect';
 import type { Ground } from './shapes/definition';
 
-/** In units. */
+/** In a bubble's own units. */
 export const BUBBLE = {
     textSize: 16,
     paddingX: 12,
@@ -23,21 +24,20 @@ export const BUBBLE = {
     corner: 11,
     tail: 7,
     disc: 10.5,
-    discGap: 8,
+    /** From the edge of the bubble to the middle of its number. */
+    discInset: 20.5,
+    /** What the number takes of the bubble's width. */
+    indent: 27,
     /** From the area to the bubble, with the tail between. */
     gap: 12,
     /** From the picture's edge, and from other bubbles. */
     clearance: 6,
-    widest: 290,
     narrowest: 96,
 } as const;
 
-export interface Bubble {
-    readonly rect: Rect;
+export interface Bubble extends Spot {
     readonly side: TooltipPlacement;
-    /** Where the tail leaves the bubble, and the place that it points at. */
-    readonly root: Point;
-    readonly target: Point;
+    readonly unit: number;
     /** Too far from its area for the tail alone, so a line joins them. */
     readonly distant: boolean;
     readonly block: TextBlock;
@@ -46,11 +46,31 @@ export interface Bubble {
     readonly disc: Point | null;
 }
 
+/** How tightly all the bubbles of a step are set. */
+export interface Packing {
+    readonly scale: number;
+    readonly widths: readonly number[];
+    /** The share of another tooltip's area that a bubble may hide. */
+    readonly mayHide: number;
+    readonly atEnd: boolean;
+}
+
+export const ROOMY: Packing = { scale: 1, widths: [290, 180], mayHide: 0.2, atEnd: false };
+
+/** Tried in turn. The last two let the rows of a form, which touch each other, all have bubbles. */
+export const PACKINGS: readonly Packing[] = [
+    ROOMY,
+    { scale: 0.85, widths: [340, 210], mayHide: 0.2, atEnd: false },
+    { scale: 1, widths: [190], mayHide: 0.55, atEnd: true },
+    { scale: 0.85, widths: [215], mayHide: 0.55, atEnd: true },
+];
+
 export interface Surroundings {
+    readonly packing: Packing;
     readonly numbered: boolean;
     /** Those of earlier tooltips. */
     readonly bubbles: readonly Bubble[];
-    /** Other tooltips' areas, which must stay mostly in sight. */
+    /** Other tooltips' areas. */
     readonly areas: readonly Rect[];
     /** Text, badges and lenses, which are covered only when there is no other way. */
     readonly labels: readonly Rect[];
@@ -63,102 +83,53 @@ const SIDES_TO_TRY: Record<TooltipPlacement, readonly TooltipPlacement[]> = {
     right: ['right', 'left', 'bottom', 'top'],
 };
 
-/** Extra distances from the area, in units. */
-const STEPS_AWAY = [0, 16, 32, 52, 76, 104, 140, 180];
-const WIDTH_SHARES = [1, 0.62];
-const MOST_OF_AREA_HIDDEN = 0.2;
+/** Extra distances from the area. */
+const STEPS_AWAY = [0, 16, 32, 52, 76, 104, 140];
 // A bubble beside its area may be narrow, but not a tower of single words.
 const MOST_HEIGHT_PER_WIDTH = 1.3;
 
-const flipped = ({ x, y, width, height }: Rect): Rect => ({
-    x: y,
-    y: x,
-    width: height,
-    height: width,
-});
+const leaderOf = ({ root, target }: Spot): Rect => joined(around(root, 0), around(target, 0));
 
-const leaderOf = ({ root, target }: Pick<Bubble, 'root' | 'target'>): Rect =>
-    between(
-        Math.min(root.x, target.x),
-        Math.min(root.y, target.y),
-        Math.max(root.x, target.x),
-        Math.max(root.y, target.y),
-    );
-
-function hidesArea(rect: Rect, area: Rect): boolean {
-    if (!overlaps(rect, area)) return false;
+function hiddenShare(area: Rect, rect: Rect): number {
+    if (!overlaps(rect, area)) return 0;
     const { width, height } = shared(rect, area);
-    return width * height > MOST_OF_AREA_HIDDEN * area.width * area.height;
+    return (width * height) / (area.width * area.height);
 }
 
-type Spot = Pick<Bubble, 'rect' | 'root' | 'target'>;
-
-/** Places above or below `area` from which a tail meets it, the centred one first. */
-function spotsAcross(
-    size: Rect,
-    area: Rect,
-    room: Rect,
-    above: boolean,
-    gap: number,
+/** The number leads the text, on the side that its script is read from. */
+function contentsOf(
+    rect: Rect,
+    block: TextBlock,
     unit: number,
-): Spot[] {
-    const y = above ? area.y - gap - size.height : bottomOf(area) + gap;
-    if (y < room.y || y + size.height > bottomOf(room) || size.width > room.width) return [];
-    const shoulder = Math.min((BUBBLE.corner + BUBBLE.tail) * unit, size.width / 2);
-    const middle = area.x + area.width / 2;
-    const inset = Math.min(area.width / 2, BUBBLE.corner * unit);
-    const lefts = [
-        middle - size.width / 2,
-        middle - shoulder,
-        middle + shoulder - size.width,
-        rightOf(area) - inset - shoulder,
-        area.x + inset + shoulder - size.width,
-    ].map((left) => clamp(left, room.x, rightOf(room) - size.width));
-    return [...new Set(lefts)].map((x) => {
-        const rootX = clamp(middle, x + shoulder, x + size.width - shoulder);
-        return {
-            rect: { ...size, x, y },
-            root: { x: rootX, y: above ? y + size.height : y },
-            target: { x: clamp(rootX, area.x, rightOf(area)), y: above ? area.y : bottomOf(area) },
-        };
-    });
-}
-
-function spotsOn(
-    side: TooltipPlacement,
-    size: Rect,
-    area: Rect,
-    room: Rect,
-    gap: number,
-    unit: number,
-): Spot[] {
-    if (side === 'top' || side === 'bottom') {
-        return spotsAcross(size, area, room, side === 'top', gap, unit);
-    }
-    return spotsAcross(flipped(size), flipped(area), flipped(room), side === 'left', gap, unit).map(
-        ({ rect, root, target }) => ({
-            rect: flipped(rect),
-            root: { x: root.y, y: root.x },
-            target: { x: target.y, y: target.x },
-        }),
-    );
+    numbered: boolean,
+): Pick<Bubble, 'block' | 'textAt' | 'disc'> {
+    const top = rect.y + BUBBLE.paddingY * unit;
+    const inset = BUBBLE.discInset * unit;
+    const indent = numbered && !block.rightToLeft ? BUBBLE.indent : 0;
+    const disc = {
+        x: block.rightToLeft ? rightOf(rect) - inset : rect.x + inset,
+        y: top + (block.size * LINE_HEIGHT) / 2,
+    };
+    const textAt = { x: rect.x + (BUBBLE.paddingX + indent) * unit, y: top };
+    return { block, textAt, disc: numbered ? disc : null };
 }
 
 /** Every place for a bubble that is whole inside the picture, the best first. */
 function* candidates(
     tip: Tooltip,
-    box: Rect,
+    area: Rect,
     ground: Ground,
-    numbered: boolean,
+    { packing, numbered }: Surroundings,
 ): Generator<Bubble> {
-    const { unit, type, view } = ground;
-    const room = grown(view, -BUBBLE.clearance * unit);
-    const area = shared(box, view);
-    const paddingX = BUBBLE.paddingX * unit;
-    const paddingY = BUBBLE.paddingY * unit;
-    const indent = numbered ? (2 * BUBBLE.disc + BUBBLE.discGap - 2) * unit : 0;
-    const size = BUBBLE.textSize * unit;
-    const color = plateColors(tip.color).ink;
+    const unit = ground.unit * packing.scale;
+    const room = grown(ground.view, -BUBBLE.clearance * unit);
+    const margins = (2 * BUBBLE.paddingX + (numbered ? BUBBLE.indent : 0)) * unit;
+    const words = {
+        text: tip.text,
+        size: BUBBLE.textSize * unit,
+        color: plateColors(tip.color).ink,
+    };
+    const shoulder = (BUBBLE.corner + BUBBLE.tail) * unit;
 
     function* beside(side: TooltipPlacement, anchor: Rect, away: number): Generator<Bubble> {
         const gap = (BUBBLE.gap + away) * unit;
@@ -168,41 +139,18 @@ function* candidates(
             left: anchor.x - gap - room.x,
             right: rightOf(room) - rightOf(anchor) - gap,
         }[side];
-        for (const share of WIDTH_SHARES) {
-            const widest = Math.min(free, BUBBLE.widest * share * unit);
-            if (widest < BUBBLE.narrowest * unit) return;
-            const maxWidth = widest - 2 * paddingX - indent - unit;
-            const block = type.measure({ text: tip.text, size, maxWidth, color });
-            const width = block.width + 2 * paddingX + indent;
-            const height = block.height + 2 * paddingY;
-            if (widest === free && free < room.width && height > MOST_HEIGHT_PER_WIDTH * width)
-                return;
-            for (const spot of spotsOn(
-                side,
-                { x: 0, y: 0, width, height },
-                anchor,
-                room,
-                gap,
-                unit,
-            )) {
-                const { x, y } = spot.rect;
-                const discInset = paddingX + (BUBBLE.disc - 2) * unit;
-                const disc = {
-                    x: block.rightToLeft ? x + width - discInset : x + discInset,
-                    y: y + paddingY + (size * LINE_HEIGHT) / 2,
-                };
-                const textAt = {
-                    x: x + paddingX + (block.rightToLeft ? 0 : indent),
-                    y: y + paddingY,
-                };
-                yield {
-                    ...spot,
-                    side,
-                    distant: away > 0,
-                    block,
-                    textAt,
-                    disc: numbered ? disc : null,
-                };
+        if (free < BUBBLE.narrowest * unit) return;
+        for (const width of new Set(packing.widths.map((most) => Math.min(free, most * unit)))) {
+            const block = ground.type.measure({ ...words, maxWidth: width - margins - unit });
+            const size = {
+                width: block.width + margins,
+                height: block.height + 2 * BUBBLE.paddingY * unit,
+            };
+            if (free < room.width && size.height > MOST_HEIGHT_PER_WIDTH * size.width) return;
+            const search = { size, area: anchor, room, gap, shoulder, atEnd: packing.atEnd };
+            for (const spot of spotsOn(side, search)) {
+                const contents = contentsOf(spot.rect, block, unit, numbered);
+                yield { ...spot, ...contents, side, unit, distant: away > 0 };
             }
         }
     }
@@ -219,7 +167,7 @@ function* candidates(
     };
     for (const side of sides) {
         for (const bubble of beside(...edges[side], 0)) {
-            if (!hidesArea(bubble.rect, area) || encloses(area, bubble.rect)) yield bubble;
+            if (encloses(area, bubble.rect)) yield bubble;
         }
     }
 }
@@ -229,22 +177,21 @@ export function placeBubble(
     tip: Tooltip,
     box: Rect,
     ground: Ground,
-    { numbered, bubbles, areas, labels }: Surroundings,
+    surroundings: Surroundings,
 ): Bubble | null {
-    const clearance = BUBBLE.clearance * ground.unit;
+    const { packing, bubbles, areas, labels } = surroundings;
+    const clearance = BUBBLE.clearance * ground.unit * packing.scale;
     const taken = bubbles.map(({ rect }) => grown(rect, clearance));
     const leaders = bubbles.map((bubble) => grown(leaderOf(bubble), clearance / 2));
     let overLabel: Bubble | null = null;
-    for (const bubble of candidates(tip, box, ground, numbered)) {
+    for (const bubble of candidates(tip, shared(box, ground.view), ground, surroundings)) {
         const { rect } = bubble;
         const leader = leaderOf(bubble);
-        if (
+        const isBlocked =
             taken.some((other) => overlaps(rect, other) || overlaps(leader, other)) ||
             leaders.some((other) => overlaps(rect, other)) ||
-            areas.some((area) => hidesArea(rect, area))
-        ) {
-            continue;
-        }
+            areas.some((area) => hiddenShare(area, rect) > packing.mayHide);
+        if (isBlocked) continue;
         if (!labels.some((label) => overlaps(rect, label))) return bubble;
         overLabel ??= bubble;
     }

@@ -2,7 +2,7 @@ import type { Size, UnitBox } from '../geometry';
 import { SHADOW_REACH } from '../paint/brush';
 import type { Typesetter } from '../paint/typesetter';
 import type { Annotation, Tooltip } from './annotation';
-import { placeBubble, type Bubble } from './bubbles';
+import { PACKINGS, placeBubble, ROOMY, type Bubble, type Packing } from './bubbles';
 import { MARKER_RADIUS, markerSeating } from './markers';
 import {
     around,
@@ -12,6 +12,7 @@ import {
     overlaps,
     pixelsKept,
     shared,
+    toRect,
     type Point,
     type Rect,
 } from './rect';
@@ -46,6 +47,7 @@ export interface Scene extends Ground {
     readonly tooltips: readonly Placed<Tooltip>[];
     /** The bubbles cannot all fit, so each tooltip has a marker and its text goes elsewhere. */
     readonly crowded: boolean;
+    readonly packing: Packing;
 }
 
 /** A crowded step's tooltip, for a list beside the picture. */
@@ -100,6 +102,7 @@ function withBubbles(
     tooltips: readonly Placed<Tooltip>[],
     labels: readonly Rect[],
     ground: Ground,
+    packing: Packing,
 ): Placed<Tooltip>[] | null {
     const bubbles: Bubble[] = [];
     const placed: Placed<Tooltip>[] = [];
@@ -109,7 +112,7 @@ function withBubbles(
             continue;
         }
         const areas = tooltips.filter((other) => other !== item).map(({ box }) => box);
-        const surroundings = { numbered: tooltips.length > 1, bubbles, areas, labels };
+        const surroundings = { packing, numbered: tooltips.length > 1, bubbles, areas, labels };
         const bubble = placeBubble(item.annotation, item.box, ground, surroundings);
         if (!bubble) return null;
         bubbles.push(bubble);
@@ -118,23 +121,35 @@ function withBubbles(
     return placed;
 }
 
+function withCallouts(
+    bare: readonly Placed[],
+    ground: Ground,
+): Pick<Scene, 'tooltips' | 'crowded' | 'packing'> {
+    const inView = numbered(bare, 'tooltip', ground.view).filter(isTooltip);
+    const labels = labelsAmong(bare, ground);
+    for (const packing of PACKINGS) {
+        const tooltips = withBubbles(inView, labels, ground, packing);
+        if (tooltips) return { tooltips, crowded: false, packing };
+    }
+    const seat = markerSeating(ground);
+    const tooltips = inView.map((item) =>
+        withMarker(item, seat(shared(item.box, ground.view)), ground.unit),
+    );
+    return { tooltips, crowded: true, packing: ROOMY };
+}
+
 export function layOutScene(type: Typesetter, marked: MarkedPicture): Scene {
     const ground = groundOf(type, marked, marked.crop);
     const bare = marked.annotations.map((annotation) => placeBare(annotation, ground));
-    const inView = numbered(bare, 'tooltip', ground.view).filter(isTooltip);
-    const roomy = inView.length ? withBubbles(inView, labelsAmong(bare, ground), ground) : [];
-    const seat = markerSeating(ground);
-    const tooltips =
-        roomy ??
-        inView.map((item) => withMarker(item, seat(shared(item.box, ground.view)), ground.unit));
+    const callouts = withCallouts(bare, ground);
     const finished = new Map(
-        [...tooltips, ...numbered(bare, 'badge', ground.view)].map((item) => [
+        [...callouts.tooltips, ...numbered(bare, 'badge', ground.view)].map((item) => [
             item.annotation,
             item,
         ]),
     );
     const items = bare.map((item) => finished.get(item.annotation) ?? item);
-    return { ...ground, items, tooltips, crowded: !roomy };
+    return { ...ground, ...callouts, items };
 }
 
 /**
@@ -153,7 +168,13 @@ export function placeOne(scene: Scene, annotation: Annotation): Placed {
     if (annotation.kind !== 'tooltip' || !annotation.text || !overlaps(item.box, scene.view)) {
         return item;
     }
-    const alone = { numbered: peers.length > 0, bubbles: [], areas: [], labels: [] };
+    const alone = {
+        packing: scene.packing,
+        numbered: peers.length > 0,
+        bubbles: [],
+        areas: [],
+        labels: [],
+    };
     const among = (): Bubble | null =>
         placeBubble(annotation, item.box, scene, {
             ...alone,
@@ -166,6 +187,15 @@ export function placeOne(scene: Scene, annotation: Annotation): Placed {
     return bubble
         ? withBubble(item, bubble, scene.unit)
         : withMarker(item, markerSeating(scene)(item.box), scene.unit);
+}
+
+/** The tooltips that a viewer is shown, in the order in which they are revealed. */
+export function tooltipsInView({ annotations, crop, ...picture }: MarkedPicture): Tooltip[] {
+    const view = pixelsKept(crop, picture);
+    return annotations
+        .filter((annotation) => annotation.kind === 'tooltip')
+        .filter((tooltip) => overlaps(toRect(tooltip, picture), view))
+        .sort((one, other) => one.order - other.order);
 }
 
 export function notesOf({ crowded, tooltips }: Scene): Note[] {

@@ -7,7 +7,7 @@ import type {
 } from '@shopify/react-native-skia';
 import type { Size } from '../geometry';
 import { around, type Point, type Rect } from '../markup/rect';
-import { INK, isPale, plateColors, WHITE } from './colors';
+import { INK, isDark, isPale, plateColors, WHITE } from './colors';
 import type { SkiaApi, TextBlock, Typesetter } from './typesetter';
 
 /** What painting needs of the device. */
@@ -28,7 +28,7 @@ const NORMAL_BLUR = 0;
 
 /** How far a shadow and a keyline spread past their shape, in units. */
 export const SHADOW_REACH = 14;
-export const KEYLINE = 1.25;
+export const KEYLINE = 1;
 
 export function rounded(rect: Rect, radius: number): SkRRect {
     const fitting = Math.max(0, Math.min(radius, rect.width / 2, rect.height / 2));
@@ -71,7 +71,8 @@ export class Brush {
     /** Goes under a stroke of `width`, to set it off from a picture of the same colour. */
     keyline(color: string, width: number): SkPaint {
         const wider = width + 2 * KEYLINE * this.unit;
-        return isPale(color) ? this.stroke(INK, wider, 0.35) : this.stroke(WHITE, wider, 0.9);
+        if (isPale(color)) return this.stroke(INK, wider, 0.3);
+        return this.stroke(WHITE, wider, isDark(color) ? 0.85 : 0.3);
     }
 
     /** Strokes an outline over its keyline. */

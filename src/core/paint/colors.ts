@@ -43,3 +43,8 @@ export function plateColors(color: string): PlateColors {
 export function isPale(color: string): boolean {
     return luminance(color) > 0.6;
 }
+
+/** Whether `color` would be lost on a black screen. */
+export function isDark(color: string): boolean {
+    return luminance(color) < 0.05;
+}

@@ -5,7 +5,9 @@ import type {
     SkParagraphBuilder,
     SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
+import { graphemeSegments } from 'unicode-segmenter/grapheme';
 import type { Size } from '../geometry';
+import type { Rect } from '../markup/rect';
 
 export type SkiaApi = typeof Skia;
 
@@ -41,6 +43,8 @@ export interface Typesetter {
     draw(canvas: SkCanvas, block: TextBlock, x: number, y: number): void;
     /** The text of each line as it wraps. */
     lines(request: TextRequest): string[];
+    /** Where each character lies, from the corner that `draw` takes. */
+    characters(block: TextBlock): (Rect & { readonly text: string })[];
 }
 
 /** A line's height, as a multiple of the text size. */
@@ -76,6 +80,12 @@ interface Shaped {
 
 const wrapWidthOf = ({ maxWidth, size }: TextRequest): number =>
     Math.max(SHAPING_SIZE, Math.round((maxWidth * SHAPING_SIZE) / size));
+
+/** How far into its paragraph the longest line starts. */
+function indentOf(block: TextBlock): number {
+    const spare = wrapWidthOf(block) - (block.width * SHAPING_SIZE) / block.size;
+    return block.centered ? spare / 2 : Number(block.rightToLeft) * spare;
+}
 
 export function createTypesetter(skia: SkiaApi, fonts: FontShelf): Typesetter {
     const recent = new Map<string, Shaped>();
@@ -165,14 +175,28 @@ export function createTypesetter(skia: SkiaApi, fonts: FontShelf): Typesetter {
 
         draw(canvas, block, x, y) {
             const scale = block.size / SHAPING_SIZE;
-            const wrapWidth = wrapWidthOf(block);
-            const spare = wrapWidth - block.width / scale;
-            const indent = block.centered ? spare / 2 : Number(block.rightToLeft) * spare;
             canvas.save();
             canvas.translate(x, y);
             canvas.scale(scale, scale);
-            wrapped(shaped(block), wrapWidth).paint(canvas, -indent, 0);
+            wrapped(shaped(block), wrapWidthOf(block)).paint(canvas, -indentOf(block), 0);
             canvas.restore();
+        },
+
+        characters(block) {
+            const paragraph = wrapped(shaped(block), wrapWidthOf(block));
+            const scale = block.size / SHAPING_SIZE;
+            return [...graphemeSegments(block.text)].flatMap(({ segment, index }) =>
+                paragraph
+                    .getRectsForRange(index, index + segment.length)
+                    .slice(0, 1)
+                    .map(({ x, y, width, height }) => ({
+                        text: segment,
+                        x: (x - indentOf(block)) * scale,
+                        y: y * scale,
+                        width: width * scale,
+                        height: height * scale,
+                    })),
+            );
         },
 
         lines(request) {

@@ -2,7 +2,8 @@ import type { Area } from '../annotation';
 import { pixelsTouched } from '../rect';
 import { distanceToSolid, started, type ShapeDefinition } from './definition';
 
-export const COVER_COLOR = '#111111';
+// Slate shows on a light screen and on a black one.
+export const COVER_COLOR = '#343A46';
 
 export const redact: ShapeDefinition<Area> = {
     label: 'Redaction',

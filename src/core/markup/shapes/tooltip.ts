@@ -1,3 +1,4 @@
+import type { SkPaint } from '@shopify/react-native-skia';
 import { KEYLINE, rounded, type Brush } from '../../paint/brush';
 import { plateColors } from '../../paint/colors';
 import type { Tooltip } from '../annotation';
@@ -22,12 +23,12 @@ export const tooltip: ShapeDefinition<Tooltip> = {
     distance: distanceToSolid,
     draw({ color }, { brush, box }) {
         const area = rounded(box, 8 * brush.unit);
-        brush.canvas.drawRRect(area, brush.fill(color, 0.08));
+        brush.canvas.drawRRect(area, brush.fill(color, 0.06));
         brush.outline(color, RING * brush.unit, (paint) => brush.canvas.drawRRect(area, paint));
     },
 };
 
-function tailOf({ root, target }: Bubble, unit: number): Point[] {
+function tailOf({ root, target, unit }: Bubble): Point[] {
     const length = Math.hypot(target.x - root.x, target.y - root.y);
     const x = ((target.x - root.x) / length) * unit;
     const y = ((target.y - root.y) / length) * unit;
@@ -39,20 +40,20 @@ function tailOf({ root, target }: Bubble, unit: number): Point[] {
 }
 
 export function drawBubble({ color }: Tooltip, number: number, bubble: Bubble, brush: Brush): void {
-    const { canvas, unit } = brush;
-    const { rect, root, target, block, disc } = bubble;
+    const { canvas } = brush;
+    const { rect, root, target, block, disc, unit } = bubble;
     const { fill, ink } = plateColors(color);
     const body = rounded(rect, BUBBLE.corner * unit);
-    const leader = (width: number): void =>
-        canvas.drawLine(root.x, root.y, target.x, target.y, brush.stroke(fill, width));
+    const leader = (paint: SkPaint): void =>
+        canvas.drawLine(root.x, root.y, target.x, target.y, paint);
     brush.shadow(rect, BUBBLE.corner * unit);
     brush.path(
-        (path) => path.addPoly(tailOf(bubble, unit), true),
+        (path) => path.addPoly(tailOf(bubble), true),
         (drawTail) => {
             const keyline = brush.keyline(color, 0);
             drawTail(keyline);
             canvas.drawRRect(body, keyline);
-            if (bubble.distant) leader(2 * unit);
+            if (bubble.distant) leader(brush.stroke(fill, RING * unit));
             drawTail(brush.fill(fill));
             canvas.drawRRect(body, brush.fill(fill));
         },
