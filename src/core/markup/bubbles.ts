@@ -190,7 +190,9 @@ export function placeBubble(
         const isBlocked =
             taken.some((other) => overlaps(rect, other) || overlaps(leader, other)) ||
             leaders.some((other) => overlaps(rect, other)) ||
-            areas.some((area) => hiddenShare(area, rect) > packing.mayHide);
+            areas.some((area) => hiddenShare(area, rect) > packing.mayHide) ||
+            // A line across another area would seem to point at that one.
+            (bubble.distant && areas.some((area) => overlaps(leader, area) && !encloses(area, box)));
         if (isBlocked) continue;
         if (!labels.some((label) => overlaps(rect, label))) return bubble;
         overLabel ??= bubble;
