@@ -1,0 +1,3 @@
+import type { AddToGallery } from './types';
+
+export const addToGallery: AddToGallery = null;

@@ -1,0 +1,109 @@
+import {
+    fileNameOf,
+    FORMATS,
+    obstacleTo,
+    SECONDS_PER_SLIDE,
+    stepsUsedBy,
+    type ExportJob,
+    type ExportOptions,
+} from '@/core/export/job';
+import { checkMayExport, type ExportFormat } from '@/core/guide/limits';
+import { Problem } from '@/core/problem';
+import { files } from '@/lib/files';
+import { addToGallery } from '@/lib/gallery';
+import { newId } from '@/lib/ids';
+import { sharing } from '@/lib/share';
+import type { NamedFile } from '@/lib/share/types';
+import { currentPlan } from '@/stores/plans';
+import { read, write } from '../db/database';
+import { deleteJob, insertJob, selectJob, selectJobsOfGuide, updateJob } from '../db/exportJobs';
+import { requireGuide } from '../db/guides';
+import { selectSteps } from '../db/steps';
+import { abandonUploads } from '../db/uploads';
+import { releaseMedia } from '../media';
+
+export const USUAL_OPTIONS: ExportOptions = {
+    secondsPerSlide: SECONDS_PER_SLIDE.usual,
+    includeCaptions: true,
+};
+
+export function listExports(guideId: string): Promise<ExportJob[]> {
+    return read((db) => selectJobsOfGuide(db, guideId));
+}
+
+/** Adds a job for the guide as it is now. The queue takes it from there. */
+export async function queueExport(
+    guideId: string,
+    format: ExportFormat,
+    options = USUAL_OPTIONS,
+): Promise<ExportJob> {
+    const { least, most } = SECONDS_PER_SLIDE;
+    const seconds = options.secondsPerSlide;
+    if (!Number.isInteger(seconds) || seconds < least || seconds > most) {
+        throw new Problem(`Seconds per slide must be a whole number from ${least} to ${most}.`);
+    }
+    return write(async (db) => {
+        const { title } = await requireGuide(db, guideId);
+        const steps = await selectSteps(db, guideId);
+        const obstacle = obstacleTo(format, steps);
+        if (obstacle) throw new Problem(obstacle);
+        checkMayExport(currentPlan(), format);
+        const job: ExportJob = {
+            id: newId(),
+            guideId,
+            title,
+            format,
+            options,
+            status: 'queued',
+            fileUri: null,
+            fileBytes: null,
+            error: null,
+            createdAt: Date.now(),
+        };
+        await insertJob(db, job, stepsUsedBy(format, steps));
+        return job;
+    });
+}
+
+export function retryExport(id: string): Promise<void> {
+    return write(async (db) => {
+        const job = await selectJob(db, id);
+        if (job?.status !== 'failed') return;
+        checkMayExport(currentPlan(), job.format);
+        await updateJob(db, id, { status: 'queued', error: null });
+    });
+}
+
+/** Cancels a job that is unfinished, and deletes the file of one that is done. */
+export async function removeExport(id: string): Promise<void> {
+    const removed = await write(async (db) => {
+        const job = await selectJob(db, id);
+        if (job && FORMATS[job.format].isMovie) await abandonUploads(db, id);
+        await deleteJob(db, id);
+        return job;
+    });
+    if (removed?.fileUri) await releaseMedia([removed.fileUri]);
+}
+
+async function fileOf(job: ExportJob): Promise<NamedFile> {
+    if (!job.fileUri || (await files.size(job.fileUri)) === null) {
+        throw new Problem('This file is no longer on the device. Export the guide again.');
+    }
+    const { mimeType, uti } = FORMATS[job.format];
+    return { path: job.fileUri, name: fileNameOf(job), mimeType, uti };
+}
+
+export async function shareExport(job: ExportJob): Promise<void> {
+    await sharing.share(await fileOf(job));
+}
+
+export function fitsGallery({ format, status }: ExportJob): boolean {
+    return addToGallery !== null && status === 'done' && FORMATS[format].isMovie;
+}
+
+export async function saveExportToGallery(job: ExportJob): Promise<void> {
+    if (await addToGallery?.(await fileOf(job))) return;
+    throw new Problem(
+        'Allow Guide Creator to add photos in your phone’s Settings, then try again.',
+    );
+}
