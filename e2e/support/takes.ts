@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { readFileSync } from 'node:fs';
 import { pictureNumbers } from '../../tests/support/videoForms';
 import { appCall, readMedia } from './appModules';
 import { spotIn } from './touch';
@@ -10,10 +9,11 @@ export async function importedTake(page: Page, file: string, guideId?: string) {
         const category = await appCall(page, 'createCategory', 'Onboarding');
         guideId = (await appCall(page, 'createGuide', category.id, 'Submit expenses')).id;
     }
-    const address = await page.evaluate(
-        (base64) => URL.createObjectURL(new Blob([Uint8Array.fromBase64(base64)])),
-        readFileSync(file, 'base64'),
+    const input = await page.evaluateHandle(() =>
+        Object.assign(document.createElement('input'), { type: 'file' }),
     );
+    await input.setInputFiles(file);
+    const address = await input.evaluate(({ files }) => URL.createObjectURL(files[0]));
     return appCall(page, 'importTake', guideId, address);
 }
 

@@ -40,7 +40,7 @@ export function FrameControls({ open, picks, suggestedMs, readout, children }: P
                         <AtTime key={timeMs} view={view} timeMs={timeMs}>
                             <View
                                 testID="suggestion"
-                                style={tw`-mt-2 h-1.5 w-1.5 rounded-full bg-amber-300`}
+                                style={tw`-mt-2 h-1.5 w-1.5 rounded-full bg-gray-300`}
                             />
                         </AtTime>
                     ))}

@@ -92,7 +92,7 @@ export function FramePicker({ open, at }: { open: OpenTake; at?: number }): Reac
                 </FrameControls>
                 {ordered.length > 0 ? (
                     <PickTray
-                        thumbnails={open.frames}
+                        frames={open.frames}
                         picks={picks}
                         current={current}
                         onVisit={(pick) => playback.show(startOf(pick))}

@@ -37,12 +37,12 @@ export function MarkNudges({ open, mark, suggestions, change }: Props): ReactNod
     return (
         <>
             <Tool
-                label="Nudge earlier"
+                label="Move mark earlier" caption="Earlier"
                 icon="arrow-back"
                 onPress={() => attempt(() => nudge(-1))}
             />
             <Tool
-                label="Nudge later"
+                label="Move mark later" caption="Later"
                 icon="arrow-forward"
                 onPress={() => attempt(() => nudge(1))}
             />
@@ -54,7 +54,7 @@ export function HighlightsSwitch(): ReactNode {
     const on = usePreferences((preferences) => preferences.highlightTaps);
     return (
         <Tool
-            label="Highlight taps"
+            label="Highlights"
             icon="scan-outline"
             on={on}
             onPress={() => usePreferences.setState({ highlightTaps: !on })}

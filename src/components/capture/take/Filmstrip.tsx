@@ -32,7 +32,7 @@ export function FrameThumbnail({
             source={{ uri }}
             // The disk cache would keep a copy of what the author may later cover or delete.
             cachePolicy="memory"
-            contentPosition="top"
+            contentPosition="top left"
             style={tw`absolute inset-0`}
         />
     );

@@ -7,15 +7,15 @@ import { Tap } from '@/components/ui/Tap';
 import { Words } from '@/components/ui/Words';
 import { inTimeOrder, isClip, startOf, type Picks, type TakePick } from '@/core/guide/picks';
 import { clockText } from '@/core/text';
-import type { Thumbnails } from '@/lib/video/thumbnails';
+import type { BrowsedFrames } from '@/lib/video/thumbnails';
 import { FrameThumbnail } from './Filmstrip';
 
 const { tw } = DARK;
 
-const SLOT_WIDTH = 52;
+const GAP = 8;
 
 interface Props {
-    thumbnails: Thumbnails;
+    frames: BrowsedFrames;
     picks: Picks;
     current: TakePick | undefined;
     onVisit: (pick: TakePick) => void;
@@ -29,16 +29,17 @@ const nameOf = (pick: TakePick): string =>
         : `frame at ${clockText(pick.timeMs, 2)}`;
 
 /** The steps to be, in their order. */
-export function PickTray({ thumbnails, picks, current, onVisit, onRemove }: Props): ReactNode {
+export function PickTray({ frames, picks, current, onVisit, onRemove }: Props): ReactNode {
     const list = useRef<FlatList<TakePick>>(null);
     const ordered = inTimeOrder(picks);
+    const width = frames.width > frames.height ? 80 : 44;
     const place = current ? ordered.indexOf(current) : -1;
 
     function showCurrent(): void {
         if (place < 0) return;
-        list.current?.scrollToOffset({ offset: Math.max(0, place - 2) * SLOT_WIDTH });
+        list.current?.scrollToOffset({ offset: Math.max(0, place - 2) * (width + GAP) });
     }
-    useEffect(showCurrent, [place]);
+    useEffect(showCurrent, [place, width]);
 
     return (
         <FlatList
@@ -50,15 +51,15 @@ export function PickTray({ thumbnails, picks, current, onVisit, onRemove }: Prop
             windowSize={3}
             showsHorizontalScrollIndicator={false}
             style={tw`h-14 shrink-0 grow-0`}
-            contentContainerStyle={tw`px-4`}
+            contentContainerStyle={tw`grow justify-center pl-4 pr-2`}
             onContentSizeChange={showCurrent}
             renderItem={({ item: pick, index }) => (
                 <View style={tw`mr-2 flex-row items-center rounded-lg bg-fill`}>
                     <Tap
                         label={`Step ${index + 1}, ${nameOf(pick)}`}
-                        style={tw`h-14 w-11 overflow-hidden rounded-lg`}
+                        style={[tw`h-14 overflow-hidden rounded-lg`, { width }]}
                         onPress={() => onVisit(pick)}>
-                        <FrameThumbnail thumbnails={thumbnails} fromMs={startOf(pick)} />
+                        <FrameThumbnail thumbnails={frames} fromMs={startOf(pick)} />
                         <View
                             style={tw.style(
                                 'absolute inset-0 rounded-lg',

@@ -27,7 +27,7 @@ export function TakePreview({ open, leftTools, rightTools, overlay }: Props): Re
     const failed = useStore(open.playback.state, (now) => now.status === 'failed');
     const size = fitInside(take, room);
     const below = take.width >= take.height && screen.width < screen.height;
-    const rail = tw`w-19 justify-center gap-1`;
+    const rail = tw`w-20 justify-center gap-1`;
     return (
         <View style={tw.style('min-h-44 flex-1', !below && 'flex-row')}>
             {!below && <View style={rail}>{leftTools}</View>}
@@ -57,11 +57,13 @@ export function TakePreview({ open, leftTools, rightTools, overlay }: Props): Re
 
 interface ToolProps extends Omit<TapProps, 'children'> {
     icon: GlyphName;
+    /** Shown in place of a label that is too long for the rail. */
+    caption?: string;
     /** Makes it a switch. */
     on?: boolean;
 }
 
-export function Tool({ icon, on, ...tap }: ToolProps): ReactNode {
+export function Tool({ icon, caption, on, ...tap }: ToolProps): ReactNode {
     const asSwitch = on !== undefined && ({ role: 'switch', 'aria-checked': on } as const);
     return (
         <Tap style={tw`w-18 items-center gap-0.5 self-center py-1`} {...asSwitch} {...tap}>
@@ -69,7 +71,7 @@ export function Tool({ icon, on, ...tap }: ToolProps): ReactNode {
                 <Glyph name={icon} size={22} />
             </View>
             <Words variant="meta" maxFontSizeMultiplier={1.1} style={tw`text-center`}>
-                {tap.label}
+                {caption ?? tap.label}
             </Words>
         </Tap>
     );

@@ -9,6 +9,7 @@ import { Words } from '@/components/ui/Words';
 import { closerSpan, type TimeView } from '@/core/guide/timeView';
 import { clockText } from '@/core/text';
 import type { OpenTake } from './TakeStage';
+import { overStretch } from './Timeline';
 
 const { tw } = DARK;
 
@@ -22,7 +23,7 @@ interface Props {
     children?: ReactNode;
 }
 
-/** Play, the playhead's time, the screen's own readout, and zoom. */
+/** Play, the playhead's time, the screen's own readout, and zoom with where it has come to. */
 export function TransportBar({ open, view, onZoom, onPlay, children }: Props): ReactNode {
     const { playback } = open;
     const { durationMs } = open.cutting.take;
@@ -53,6 +54,11 @@ export function TransportBar({ open, view, onZoom, onPlay, children }: Props): R
                         <Glyph name={closer ? 'add' : 'remove'} size={13} />
                     </View>
                 </Tap>
+            )}
+            {view.spanMs < durationMs && (
+                <View style={tw`absolute inset-x-5 bottom-0 h-0.5 bg-line`}>
+                    <View style={[overStretch({ fromMs: 0, spanMs: durationMs }, view.fromMs, view.fromMs + view.spanMs), tw`h-0.5 bg-white`]} />
+                </View>
             )}
         </View>
     );

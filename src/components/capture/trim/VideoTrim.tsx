@@ -74,7 +74,7 @@ export function VideoTrim({ open, at }: { open: OpenTake; at?: number }): ReactN
             rightTools={
                 <>
                     <Tool
-                        label="Mute audio"
+                        label="Mute audio" caption={take.hasAudio ? undefined : 'No audio'}
                         icon={clip.muted ? 'volume-mute' : 'volume-high-outline'}
                         on={clip.muted}
                         disabled={!take.hasAudio}
@@ -135,7 +135,7 @@ export function VideoTrim({ open, at }: { open: OpenTake; at?: number }): ReactN
                 {ordered.length > 1 && (
                     <View style={tw`pt-2`}>
                         <PickTray
-                            thumbnails={open.frames}
+                            frames={open.frames}
                             picks={picks}
                             current={mark ?? clip}
                             onVisit={visit}
