@@ -29,7 +29,9 @@ async function dragHandle(page, name: string, from: number, to: number) {
     await touchDrag(page, await spotIn(handle, from), await spotIn(handle, to));
 }
 
-test('the frames saved are the frames shown, in a variable-rate file with one key frame', async ({ page }) => {
+test('the frames saved are the frames shown, in a variable-rate file with one key frame', async ({
+    page,
+}) => {
     const take = await importedTake(page, stillStretchVideo());
     await openRoute(page, `/take/${take.id}/frames`);
     await expectPreview(page, 0);
@@ -96,7 +98,9 @@ test('Acceptance 5: Trim validation', async ({ page }) => {
     ]);
 });
 
-test('one take gives clips and a frame in time order, each with its own picture and tone', async ({ page }, info) => {
+test('one take gives clips and a frame in time order, each with its own picture and tone', async ({
+    page,
+}, info) => {
     const take = await importedTake(page, reorderedVideo());
     await openRoute(page, `/take/${take.id}/trim`);
     await expect(page.getByRole('img', { name: 'Sound waveform' })).toBeVisible();
@@ -118,7 +122,8 @@ test('one take gives clips and a frame in time order, each with its own picture 
     const looped = page.locator('video').evaluate(
         (video) =>
             new Promise((resolve) => {
-                const backAtStart = () => video.currentTime < 2 && resolve([video.currentTime, video.muted]);
+                const backAtStart = () =>
+                    video.currentTime < 2 && resolve([video.currentTime, video.muted]);
                 video.addEventListener('seeking', backAtStart);
             }),
     );
@@ -133,7 +138,9 @@ test('one take gives clips and a frame in time order, each with its own picture 
     expect(second).toMatchObject({ trimEndMs: 4000, caption: '', muted: true });
     const stored = info.outputPath('stored.mp4');
     writeFileSync(stored, await readMedia(page, first.videoUri));
-    expect([first, second].map(({ trimStartMs }) => toneAt(stored, trimStartMs / 1000))).toEqual([400, 600]);
+    expect([first, second].map(({ trimStartMs }) => toneAt(stored, trimStartMs / 1000))).toEqual([
+        400, 600,
+    ]);
 });
 
 test('picks beyond the free plan’s room are kept across the Paywall', async ({ page }) => {
@@ -155,7 +162,13 @@ test('picks beyond the free plan’s room are kept across the Paywall', async ({
 
     await expect(page).toHaveURL(/annotate$/);
     const steps = await numberedSteps(page, take.guideId);
-    expect([steps.length, ...steps.slice(0, 4)]).toEqual([16, 'image 0', 'image 30', 'image 60', 'image 0']);
+    expect([steps.length, ...steps.slice(0, 4)]).toEqual([
+        16,
+        'image 0',
+        'image 30',
+        'image 60',
+        'image 0',
+    ]);
 });
 
 test('a take whose file is gone, or that is deleted, says so', async ({ page }) => {

@@ -37,12 +37,14 @@ export function MarkNudges({ open, mark, suggestions, change }: Props): ReactNod
     return (
         <>
             <Tool
-                label="Move mark earlier" caption="Earlier"
+                label="Move mark earlier"
+                caption="Earlier"
                 icon="arrow-back"
                 onPress={() => attempt(() => nudge(-1))}
             />
             <Tool
-                label="Move mark later" caption="Later"
+                label="Move mark later"
+                caption="Later"
                 icon="arrow-forward"
                 onPress={() => attempt(() => nudge(1))}
             />

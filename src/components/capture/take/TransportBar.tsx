@@ -57,7 +57,16 @@ export function TransportBar({ open, view, onZoom, onPlay, children }: Props): R
             )}
             {view.spanMs < durationMs && (
                 <View style={tw`absolute inset-x-5 bottom-0 h-0.5 bg-line`}>
-                    <View style={[overStretch({ fromMs: 0, spanMs: durationMs }, view.fromMs, view.fromMs + view.spanMs), tw`h-0.5 bg-white`]} />
+                    <View
+                        style={[
+                            overStretch(
+                                { fromMs: 0, spanMs: durationMs },
+                                view.fromMs,
+                                view.fromMs + view.spanMs,
+                            ),
+                            tw`h-0.5 bg-white`,
+                        ]}
+                    />
                 </View>
             )}
         </View>

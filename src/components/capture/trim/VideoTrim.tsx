@@ -74,7 +74,8 @@ export function VideoTrim({ open, at }: { open: OpenTake; at?: number }): ReactN
             rightTools={
                 <>
                     <Tool
-                        label="Mute audio" caption={take.hasAudio ? undefined : 'No audio'}
+                        label="Mute audio"
+                        caption={take.hasAudio ? undefined : 'No audio'}
                         icon={clip.muted ? 'volume-mute' : 'volume-high-outline'}
                         on={clip.muted}
                         disabled={!take.hasAudio}
