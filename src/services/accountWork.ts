@@ -1,9 +1,10 @@
 import { refreshPlan } from './billing';
+import { startExportQueue } from './exports/queue';
 import { startMediaSweep } from './media';
 
 /** Starts what runs in the background for the signed-in account. The result stops it. */
 export function startAccountWork(): () => void {
     void refreshPlan();
-    const stops = [startMediaSweep()];
+    const stops = [startMediaSweep(), startExportQueue()];
     return () => stops.forEach((stop) => stop());
 }
