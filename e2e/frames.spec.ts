@@ -23,6 +23,7 @@ function expectPreview(page, number: number) {
     return expect.poll(shown).toBe(number);
 }
 
+// Chromium takes a touch just after a flick for stopping it, so tests follow a drag with a click.
 async function dragHandle(page, name: string, from: number, to: number) {
     const handle = slider(page, name);
     await expect(handle).toBeVisible();
@@ -44,7 +45,7 @@ test('the frames saved are the frames shown, in a variable-rate file with one ke
     await hand.moveTo([await spotIn(strip, 0.7)]);
     await hand.up();
     await expectPreview(page, 29);
-    await button(page, 'Mark frame').tap();
+    await button(page, 'Mark frame').click();
 
     await button(page, 'Next frame').tap();
     await expectPreview(page, 90);
@@ -88,10 +89,10 @@ test('Acceptance 5: Trim validation', async ({ page }) => {
     await expect(button(page, 'Save')).toBeDisabled();
     expect(await appCall(page, 'listSteps', take.guideId)).toMatchObject([{ trimEndMs: 30_000 }]);
 
-    await button(page, 'Zoom in').tap();
+    await button(page, 'Zoom in').click();
     await dragHandle(page, 'Trim end', 0.5, 0.7);
     await expect(page.getByText('Length 0:01.50')).toBeVisible();
-    await button(page, 'Save').tap();
+    await button(page, 'Save').click();
     await expect(page).not.toHaveURL(/trim/);
     expect(await appCall(page, 'listSteps', take.guideId)).toMatchObject([
         { trimStartMs: 5000, trimEndMs: 6500, videoUri: take.localUri },
@@ -159,6 +160,7 @@ test('picks beyond the free plan’s room are kept across the Paywall', async ({
     await button(page, 'Close').tap();
     await button(page, 'Add 2 steps').tap();
     await button(page, 'Buy').tap();
+    await button(page, 'Subscribe').tap();
 
     await expect(page).toHaveURL(/annotate$/);
     const steps = await numberedSteps(page, take.guideId);

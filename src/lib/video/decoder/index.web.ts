@@ -1,6 +1,7 @@
 import { VideoSampleSink, type InputVideoTrack } from 'mediabunny';
 import type { Size } from '@/core/geometry';
 import { files } from '../../files';
+import { startJpegWorker } from '../../web/jpegWorker';
 import { secondsOf } from '../frameIndex';
 import { cutOff } from '../media';
 import { FRAME_QUALITY, THUMBNAIL_QUALITY, type OpenDecoder } from './types';
@@ -26,12 +27,6 @@ async function* drawn(
         sample.close();
         yield context;
     }
-}
-
-// `toBlob` waits for the page to be idle, which it never is while frames are decoding.
-async function jpegBytes(canvas: HTMLCanvasElement): Promise<Uint8Array> {
-    const response = await fetch(canvas.toDataURL('image/jpeg', FRAME_QUALITY));
-    return new Uint8Array(await response.arrayBuffer());
 }
 
 export const openDecoder: OpenDecoder = (_path, track) => {
@@ -60,9 +55,14 @@ export const openDecoder: OpenDecoder = (_path, track) => {
         async *save(frames) {
             const timesMs = frames.map((frame) => frame.timeMs);
             const paths = frames.map((frame) => frame.path);
-            for await (const { canvas } of drawn(track, timesMs)) {
-                await files.write(paths.shift() as string, await jpegBytes(canvas));
-                yield { width: canvas.width, height: canvas.height };
+            const jpeg = startJpegWorker();
+            try {
+                for await (const { canvas } of drawn(track, timesMs)) {
+                    await files.write(paths.shift() as string, await jpeg.encode(canvas, FRAME_QUALITY));
+                    yield { width: canvas.width, height: canvas.height };
+                }
+            } finally {
+                jpeg.close();
             }
         },
 
