@@ -58,7 +58,10 @@ export const openDecoder: OpenDecoder = (_path, track) => {
             const jpeg = startJpegWorker();
             try {
                 for await (const { canvas } of drawn(track, timesMs)) {
-                    await files.write(paths.shift() as string, await jpeg.encode(canvas, FRAME_QUALITY));
+                    await files.write(
+                        paths.shift() as string,
+                        await jpeg.encode(canvas, FRAME_QUALITY),
+                    );
                     yield { width: canvas.width, height: canvas.height };
                 }
             } finally {
