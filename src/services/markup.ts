@@ -1,5 +1,5 @@
 import type { UnitBox } from '@/core/geometry';
-import type { MarkedStep, MediaPath } from '@/core/guide/model';
+import type { MarkedStep, MediaPath, Step } from '@/core/guide/model';
 import type { Annotation } from '@/core/markup/annotation';
 import { isCover, newCovers, withCopies } from '@/core/markup/covers';
 import { checkedAnnotation, checkedBox, type Markup, type Replacement } from '@/core/markup/markup';
@@ -8,7 +8,6 @@ import { replaceAnnotations, selectAnnotations, selectGuideAnnotations } from '.
 import { read, write, type Db } from './db/database';
 import { deleteDraft, replaceDraft, selectDraft } from './db/markupDrafts';
 import { changeStep, requireStep, selectStep, selectSteps } from './db/steps';
-import type { TakeStep } from './db/takeSteps';
 import { releaseMedia } from './media';
 import { addToStep, carryCovers, inheritedRedactions } from './redactions';
 
@@ -39,6 +38,15 @@ async function writeAndRelease<Result>(
     return result;
 }
 
+/** What other steps already cover on the part of a take that a replacement shows. */
+function coversOn(
+    db: Db,
+    { sourceRecordingId, frameTimeMs, clip }: Replacement,
+): Promise<Annotation[]> {
+    const fromMs = frameTimeMs ?? 0;
+    return inheritedRedactions(db, sourceRecordingId, fromMs, clip?.trimEndMs ?? fromMs);
+}
+
 /** How many of the guide's other steps show the same moment, and so gained a redaction. */
 export interface AlsoCovered {
     readonly clips: number;
@@ -51,7 +59,7 @@ export function saveMarkup(stepId: string, markup: Markup): Promise<AlsoCovered>
         const annotations = markup.annotations.map(checkedAnnotation);
         const crop = markup.crop && checkedBox(markup.crop);
         await requireStep(db, stepId);
-        const before = picture ? [] : await selectAnnotations(db, stepId);
+        const before = picture ? await coversOn(db, picture) : await selectAnnotations(db, stepId);
         await replaceAnnotations(db, stepId, annotations);
         outdated.push(
             ...(await changeStep(db, stepId, { picture, clip: picture?.clip, crop, caption })),
@@ -60,7 +68,7 @@ export function saveMarkup(stepId: string, markup: Markup): Promise<AlsoCovered>
         const step = await requireStep(db, stepId);
         const carried = await carryCovers(db, step, newCovers(annotations, before));
         outdated.push(...carried.outdated);
-        const count = (type: TakeStep['type']): number =>
+        const count = (type: Step['type']): number =>
             carried.covered.filter((other) => other.type === type).length;
         return { clips: count('video'), frames: count('image') };
     });
@@ -89,10 +97,7 @@ export function stageReplacement(stepId: string, picture: Replacement): Promise<
         const { crop, caption } = await requireStep(db, stepId);
         const saved = { crop, caption, annotations: await selectAnnotations(db, stepId) };
         const markup = (await selectDraft(db, stepId)) ?? saved;
-        const fromMs = picture.clip?.trimStartMs ?? picture.frameTimeMs ?? 0;
-        const toMs = picture.clip?.trimEndMs ?? fromMs;
-        const inherited = await inheritedRedactions(db, picture.sourceRecordingId, fromMs, toMs);
-        const annotations = withCopies(markup.annotations, inherited, newId);
+        const annotations = withCopies(markup.annotations, await coversOn(db, picture), newId);
         outdated.push(...(await replaceDraft(db, stepId, { ...markup, annotations, picture })));
     });
 }
@@ -109,7 +114,7 @@ export function applyToFollowingSteps(stepId: string, applied: Applied): Promise
         const covers = annotations.filter(isCover);
         const crop = applied.crop && checkedBox(applied.crop);
         const { guideId, order } = await requireStep(db, stepId);
-        const changed = [];
+        const changed: Step[] = [];
         for (const step of (await selectSteps(db, guideId)).slice(order + 1)) {
             const gained = await addToStep(
                 db,
@@ -126,8 +131,10 @@ export function applyToFollowingSteps(stepId: string, applied: Applied): Promise
             );
             changed.push(step);
         }
-        for (const step of changed)
-            outdated.push(...(await carryCovers(db, step, covers)).outdated);
+        // A clip that comes earlier in the guide may show one of these frames.
+        for (const frame of changed.filter(({ type }) => type === 'image')) {
+            outdated.push(...(await carryCovers(db, frame, covers)).outdated);
+        }
         return changed.length;
     });
 }

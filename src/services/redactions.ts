@@ -60,9 +60,9 @@ export async function carryCovers(
     step: Step,
     covers: readonly Annotation[],
 ): Promise<Carried> {
-    const span = covers.length > 0 ? spanOf(step) : null;
+    if (covers.length === 0) return { covered: [], outdated: [] };
     const covered: TakeStep[] = [];
-    for (const other of span ? await selectStepsShowing(db, span) : []) {
+    for (const other of await selectStepsShowing(db, spanOf(step))) {
         if (other.id === step.id || other.guideId !== step.guideId) continue;
         if (await addToStep(db, other.id, covers)) covered.push(other);
     }

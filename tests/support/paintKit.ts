@@ -3,6 +3,7 @@ import { groundOf } from '@/core/markup/scene';
 import { refitted, SHAPES } from '@/core/markup/shapes';
 import type { PaintKit } from '@/core/paint/brush';
 import { createTypesetter } from '@/core/paint/typesetter';
+import { rasterize } from '@/lib/rasterize/index.web';
 import { fontData, withSystemFonts } from '../fakes/native/systemFonts';
 
 const { JsiSkApi } = require('@shopify/react-native-skia/lib/commonjs/skia/web');
@@ -20,14 +21,7 @@ export const kit: PaintKit = {
         version: 1,
         families: (use) => (use === 'emoji' ? [] : ['Inter']),
     }),
-    rasterize({ width, height }, draw) {
-        const surface = skia.Surface.Make(width, height);
-        surface.getCanvas().clear(skia.Color('transparent'));
-        draw(surface.getCanvas());
-        const image = surface.makeImageSnapshot();
-        surface.dispose();
-        return image;
-    },
+    rasterize,
 };
 
 export const PHONE = { width: 360, height: 800 };
