@@ -1,15 +1,21 @@
+import { searchTerms } from '@/core/guide/search';
 import { read, write } from './db/database';
 import {
+    checkGuideLimit,
     deleteGuideRow,
     insertGuide,
+    requireGuide,
     selectGuide,
     selectGuides,
-    selectLatestGuides,
+    selectGuidesHolding,
     updateGuide,
     type CoveredGuide,
     type GuideDetails,
 } from './db/guides';
 import { selectFilesOfGuides } from './db/media';
+import { copyOfBundle, placeBundle, selectBundle } from './db/stepBundles';
+import { selectStepIds } from './db/stepOrder';
+import { shareAllRecordings } from './db/stepSources';
 import { releaseMedia } from './media';
 
 export type { CoveredGuide };
@@ -23,8 +29,14 @@ export function listGuides(categoryId: string, most?: number): Promise<CoveredGu
     return read((db) => selectGuides(db, categoryId, most));
 }
 
-export function listLatestGuides(most: number): Promise<CoveredGuide[]> {
-    return read((db) => selectLatestGuides(db, most));
+/** The last edited in any category, or those of them that match a query. */
+export function listLatestGuides(most: number, query = ''): Promise<CoveredGuide[]> {
+    return read((db) => selectGuidesHolding(db, searchTerms(query), most));
+}
+
+/** Lets "New guide" meet the plan's limit before the author has typed a title. */
+export function ensureRoomForGuide(): Promise<void> {
+    return read(checkGuideLimit);
 }
 
 export function createGuide(categoryId: string, title: string): Promise<CoveredGuide> {
@@ -34,6 +46,17 @@ export function createGuide(categoryId: string, title: string): Promise<CoveredG
 /** Renames, describes or moves a guide. A title that is taken gets the next free number. */
 export function changeGuide(id: string, changes: Partial<GuideDetails>): Promise<CoveredGuide> {
     return write((db) => updateGuide(db, id, changes));
+}
+
+/** The copy shares the original's files, so no media is copied. */
+export function duplicateGuide(id: string): Promise<CoveredGuide> {
+    return write(async (db) => {
+        const copy = await insertGuide(db, await requireGuide(db, id));
+        const steps = await selectBundle(db, id, await selectStepIds(db, id));
+        await shareAllRecordings(db, id, copy.id);
+        await placeBundle(db, copy.id, copyOfBundle(steps));
+        return requireGuide(db, copy.id);
+    });
 }
 
 export async function deleteGuide(id: string): Promise<void> {

@@ -31,3 +31,23 @@ export function foldText(text: string): string {
 export function searchTerms(query: string): string[] {
     return [...new Set(foldText(query).split(/\s+/).filter(Boolean))].slice(0, MOST_TERMS);
 }
+
+const EXCERPT_LEAD_WORDS = 4;
+
+export interface ExcerptWord {
+    readonly text: string;
+    readonly matches: boolean;
+}
+
+/** A text's words from shortly before the first match, so that a short row shows why it is listed. */
+export function excerpt(text: string, terms: readonly string[]): ExcerptWord[] {
+    const words = text
+        .split(/\s+/)
+        .filter(Boolean)
+        .map((word) => {
+            const folded = foldText(word);
+            return { text: word, matches: terms.some((term) => folded.includes(term)) };
+        });
+    const start = words.findIndex((word) => word.matches) - EXCERPT_LEAD_WORDS;
+    return start > 1 ? [{ text: '…', matches: false }, ...words.slice(start)] : words;
+}

@@ -7,7 +7,7 @@ import { newId } from '@/lib/ids';
 import { currentPlan } from '@/stores/plans';
 import { requireCategory } from './categories';
 import type { Db } from './database';
-import { IN_LIST, insertRows, selectColumn, updateRow, type Row } from './rows';
+import { insertRows, selectColumn, updateRow, type Row } from './rows';
 
 export type Cover = Pick<Step, 'id' | 'thumbnailUri' | 'revision'>;
 
@@ -60,12 +60,14 @@ export function selectGuides(db: Db, categoryId: string, most = -1): Promise<Cov
     return selectWhere(db, `WHERE categoryId = ? ${LATEST_FIRST} LIMIT ?`, categoryId, most);
 }
 
-export function selectLatestGuides(db: Db, most: number): Promise<CoveredGuide[]> {
-    return selectWhere(db, `${LATEST_FIRST} LIMIT ?`, most);
-}
-
-export function selectGuidesById(db: Db, ids: readonly string[]): Promise<CoveredGuide[]> {
-    return selectWhere(db, `WHERE guides.id ${IN_LIST}`, JSON.stringify(ids));
+/** The `most` last-edited guides whose title and description hold all of the folded terms. */
+export function selectGuidesHolding(
+    db: Db,
+    terms: readonly string[],
+    most: number,
+): Promise<CoveredGuide[]> {
+    const tests = terms.map(() => 'AND instr(words, ?)').join(' ');
+    return selectWhere(db, `WHERE TRUE ${tests} ${LATEST_FIRST} LIMIT ?`, ...terms, most);
 }
 
 export function selectGuideIds(db: Db, categoryId: string): Promise<string[]> {

@@ -1,6 +1,6 @@
 import type { MediaPath } from '@/core/guide/model';
 import type { Db } from './database';
-import { IN_LIST, selectColumn } from './rows';
+import { IN_LIST, selectColumn, type Row } from './rows';
 
 interface FileColumn {
     readonly table: string;
@@ -41,4 +41,10 @@ export function selectNamedFiles(db: Db, paths: readonly MediaPath[]): Promise<M
 
 export function selectFilesOfGuides(db: Db, guideIds: readonly string[]): Promise<MediaPath[]> {
     return selectFiles(db, ({ guideId }) => guideId, guideIds);
+}
+
+export function filesInRows(table: string, rows: readonly Row[]): MediaPath[] {
+    return FILE_COLUMNS.filter((source) => source.table === table)
+        .flatMap(({ column }) => rows.map((row) => row[column]))
+        .filter((path) => typeof path === 'string');
 }

@@ -3,6 +3,7 @@ import type { Db } from './database';
 import { IN_LIST, insertRows } from './rows';
 
 export interface StepText {
+    readonly guideId: string;
     readonly stepId: string;
     /** The caption, then each text and tooltip on a line of its own. */
     readonly text: string;
@@ -10,7 +11,7 @@ export interface StepText {
 
 export function selectStepTexts(db: Db, ids: readonly string[]): Promise<StepText[]> {
     return db.getAllAsync(
-        `SELECT id AS stepId, caption || coalesce(
+        `SELECT guideId, id AS stepId, caption || coalesce(
                     (SELECT group_concat(char(10) || text, '') FROM annotations WHERE stepId = steps.id),
                     ''
                 ) AS text
@@ -28,6 +29,6 @@ export async function indexStepWords(db: Db, ids: readonly string[]): Promise<vo
         'step_words',
         texts
             .filter(({ text }) => text !== '')
-            .map(({ stepId, text }) => ({ stepId, words: foldText(text) })),
+            .map(({ text, ...keys }) => ({ ...keys, words: foldText(text) })),
     );
 }

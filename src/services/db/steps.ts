@@ -7,6 +7,7 @@ import { newId } from '@/lib/ids';
 import { replaceAnnotations } from './annotations';
 import type { Db } from './database';
 import { IN_LIST, insertRows, selectColumn, updateRow, type Row } from './rows';
+import { unlinkLostRecordings } from './stepSources';
 import { checkStepLimit, orderSteps, selectStepIds } from './stepOrder';
 import { indexStepWords } from './stepWords';
 
@@ -77,6 +78,19 @@ export async function selectSteps(db: Db, guideId: string): Promise<Step[]> {
     return (await db.getAllAsync<StepRow>(sql, guideId)).map(toStep);
 }
 
+/** What a card in the editor shows. */
+export type StepOutline = Step & { readonly tooltipCount: number };
+
+export async function selectStepOutlines(db: Db, guideId: string): Promise<StepOutline[]> {
+    const rows = await db.getAllAsync<StepRow & { tooltipCount: number }>(
+        `SELECT *, (SELECT count(*) FROM annotations WHERE stepId = steps.id AND kind = 'tooltip')
+                   AS tooltipCount
+         FROM steps WHERE guideId = ? ORDER BY "order"`,
+        guideId,
+    );
+    return rows.map((row) => ({ ...toStep(row), tooltipCount: row.tooltipCount }));
+}
+
 /** Adds steps before the one at index `at`, or at the end. */
 export async function insertSteps(
     db: Db,
@@ -134,7 +148,8 @@ export async function changeStep(db: Db, id: string, changes: StepChanges): Prom
     const before = await requireStep(db, id);
     const columns = toColumns(changes);
     if (Object.keys(columns).length === 0) return [];
-    await updateRow(db, 'steps', id, columns);
+    const [linked = columns] = await unlinkLostRecordings(db, [columns]);
+    await updateRow(db, 'steps', id, linked);
     if (!changes.picture && !changes.clip && changes.crop === undefined) {
         await noteEdit(db, [id]);
         return [];

@@ -53,7 +53,9 @@ CREATE INDEX steps_by_thumbnail ON steps (thumbnailUri);
 
 -- A step's caption and markup text, folded for search. Its own table keeps the scan short.
 CREATE TABLE step_words (
-    stepId TEXT PRIMARY KEY REFERENCES steps ON DELETE CASCADE,
-    words TEXT NOT NULL
+    guideId TEXT NOT NULL,
+    stepId TEXT NOT NULL UNIQUE REFERENCES steps ON DELETE CASCADE,
+    words TEXT NOT NULL,
+    PRIMARY KEY (guideId, stepId)
 ) WITHOUT ROWID;
 `;
