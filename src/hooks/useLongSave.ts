@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { WorkOptions } from '@/core/work';
 import { useAction } from './useAction';
 
@@ -16,7 +16,12 @@ export function useLongSave<Result>(
 ): LongSave {
     const [job, setJob] = useState<AbortController | null>(null);
     const [fraction, setFraction] = useState(0);
+    const onScreen = useRef(true);
     useEffect(() => () => job?.abort(), [job]);
+    useEffect(() => {
+        onScreen.current = true;
+        return () => void (onScreen.current = false);
+    }, []);
 
     const { run } = useAction(async () => {
         const started = new AbortController();
@@ -24,7 +29,7 @@ export function useLongSave<Result>(
         setFraction(0);
         const { signal } = started;
         const result = await save({ signal, onProgress: setFraction }).finally(() => setJob(null));
-        onSaved(result);
+        if (onScreen.current) onSaved(result);
     });
 
     return { run, progress: job && fraction, cancel: () => job?.abort() };

@@ -10,6 +10,8 @@ const FILL = { width: '100%', height: '100%' } as const;
 /** Fills its parent with a video that has no controls of its own. */
 export function PlaybackView({ playback }: { playback: Playback }): ReactElement {
     const { attach, player, state, pause } = playback;
+    // Until then it may be showing its first frame, which a trim may have cut away.
+    const ready = useStore(state, (now) => now.status === 'ready');
     const held = useStore(state, (now) => now.held);
 
     // Out of sight, nothing would be running to stop the video at its window's end.
@@ -19,7 +21,7 @@ export function PlaybackView({ playback }: { playback: Playback }): ReactElement
     }, [pause]);
 
     return (
-        <View style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>
+        <View style={[StyleSheet.absoluteFill, { pointerEvents: 'none', opacity: ready ? 1 : 0 }]}>
             <VideoView
                 ref={attach}
                 player={player}

@@ -61,7 +61,7 @@ export async function openPlayback(path: MediaPath): Promise<Playback> {
         }
         underWay = false;
         state.setState({ timeMs, dragged, playing: false, held: null });
-        if (state.getState().status === 'ready') transport.show(timeMs, dragged);
+        transport.show(timeMs, dragged);
     }
 
     const pause = (): void => void (run && show(state.getState().timeMs));
@@ -70,7 +70,7 @@ export async function openPlayback(path: MediaPath): Promise<Playback> {
         const started = run;
         underWay = false;
         state.setState({ timeMs, dragged: false, playing: true, held: null });
-        if (state.getState().status !== 'ready') return;
+        if (state.getState().status !== 'ready') return transport.show(timeMs, false);
         const allowed = await transport.playFrom(timeMs);
         if (run !== started) return;
         if (!allowed) return pause();
@@ -88,6 +88,7 @@ export async function openPlayback(path: MediaPath): Promise<Playback> {
         if (status === 'error') state.setState({ status: 'failed', playing: false });
         if (status !== 'readyToPlay' || state.getState().status !== 'loading') return;
         state.setState({ status: 'ready' });
+        // A player may drop a seek that came while it was loading.
         const { timeMs } = state.getState();
         if (run) void playFrom(timeMs);
         else show(timeMs);

@@ -53,13 +53,24 @@ export function TrimControls({ open, picks, clip, onTrim }: Props): ReactNode {
             move(edge, await nudgedEdge(frames, clip[edge], direction, durationMs)),
         );
 
-    function moveToPlayhead(edge: Edge): void {
+    // Outside a usable window the take plays on, so that the author can find where to cut.
+    function play(window: TimeWindow): void {
+        const { timeMs } = playback.state.getState();
+        const inside = timeMs >= window.startMs && timeMs < window.endMs;
+        if (inside && !trimFault(window, durationMs)) playback.play(window, true);
+        else playback.play({ startMs: 0, endMs: durationMs });
+    }
+
+    function startHere(): void {
         const { timeMs, playing } = playback.state.getState();
-        const moved = withEdgeAt(clip, edge, timeMs === durationMs - 1 ? durationMs : timeMs);
-        // Setting the start while listening should not stop the author from listening on.
-        if (!playing || edge === 'endMs') return move(edge, moved[edge]);
-        onTrim(moved);
-        playback.play(moved, true);
+        const window = { startMs: timeMs, endMs: timeMs < clip.endMs ? clip.endMs : durationMs };
+        onTrim(window);
+        if (playing) play(window);
+    }
+
+    function endHere(): void {
+        const { timeMs } = playback.state.getState();
+        move('endMs', timeMs === durationMs - 1 ? durationMs : timeMs);
     }
 
     const handle = (edge: Edge): ReactNode => (
@@ -77,18 +88,14 @@ export function TrimControls({ open, picks, clip, onTrim }: Props): ReactNode {
         <EdgeButtons
             name={EDGE_NAMES[edge]}
             timeMs={shown[edge]}
-            onHere={() => moveToPlayhead(edge)}
+            onHere={edge === 'startMs' ? startHere : endHere}
             onNudge={(direction) => nudge(edge, direction)}
         />
     );
 
     return (
         <>
-            <TransportBar
-                open={open}
-                view={view}
-                onZoom={zoom}
-                onPlay={() => playback.play(clip, true)}>
+            <TransportBar open={open} view={view} onZoom={zoom} onPlay={() => play(clip)}>
                 <Words
                     role={fault ? 'alert' : undefined}
                     variant="label"

@@ -65,6 +65,11 @@ export function VideoTrim({ open, at }: { open: OpenTake; at?: number }): ReactN
         playback.show(startOf(pick));
     }
 
+    function remove(pick: TakePick): void {
+        playback.pause();
+        change((before) => without(before, pick));
+    }
+
     const several = purpose !== 'replace';
     const preview = (
         <TakePreview
@@ -140,11 +145,7 @@ export function VideoTrim({ open, at }: { open: OpenTake; at?: number }): ReactN
                             picks={picks}
                             current={mark ?? clip}
                             onVisit={visit}
-                            onRemove={
-                                mark || clips.length > 1
-                                    ? (pick) => change((before) => without(before, pick))
-                                    : undefined
-                            }
+                            onRemove={mark || clips.length > 1 ? remove : undefined}
                         />
                     </View>
                 )}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
 import type { ClipPick, Picks } from '@/core/guide/picks';
 import { attempt } from '@/hooks/useAction';
 import { useLongSave, type LongSave } from '@/hooks/useLongSave';
@@ -16,6 +17,11 @@ export function useTrimExit(
     const { purpose, step } = cutting;
     const changed =
         JSON.stringify(picks) !== JSON.stringify({ frames: [], clips: [openingClip(cutting)] });
+
+    const [restored] = useState(step !== null && changed);
+    useEffect(() => {
+        if (restored) showToast('Your unsaved changes are back.');
+    }, [restored]);
 
     const saving = useLongSave(
         async (options) => {
