@@ -1,5 +1,8 @@
 import { device } from '../fakes/native/device';
 
+// Skia and mediabunny must agree on this symbol, which Node 20 leaves out of a test's globals.
+Symbol.dispose ??= Symbol('Symbol.dispose');
+
 jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () =>
     require('../fakes/native/sqlite'),
 );

@@ -23,7 +23,7 @@ import { FormatChoice } from './FormatChoice';
 const PURPOSES: Record<ExportFormat, string> = {
     ppt: 'A slide for each step, with text that you can edit.',
     pdf: 'A page for each step, to read or print.',
-    gif: 'A silent loop of the image steps.',
+    gif: 'A loop of the image steps.',
     video: 'All steps in one MP4, with sound.',
 };
 
@@ -73,7 +73,6 @@ export function ExportForm({ guideId }: { guideId: string }): ReactNode {
     const start = useAction(() => queueExport(guideId, format, options));
     useShareWhenDone(guideId);
 
-    // A second tap must not make the same file twice.
     const underWay = jobs.some((job) => job.format === format && job.status === 'rendering');
     const footer = guide.data && steps && (
         <PillButton

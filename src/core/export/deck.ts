@@ -39,8 +39,6 @@ function addItem(slide: PptxGenJS.Slide, item: Item, page: Page): void {
         }));
         slide.addText(paragraphs, {
             ...inches(item),
-            // Arial is on every computer and narrower than the face that the lines were measured in.
-            fontFace: 'Arial',
             fontSize: Math.max(1, item.size),
             lineSpacing: item.size * LINE_HEIGHT,
             bold: item.bold,
@@ -59,6 +57,9 @@ async function deckParts(
 ): Promise<Record<string, Uint8Array>> {
     const deck = new PptxGenJS();
     deck.layout = 'LAYOUT_WIDE';
+    // Arial is on every computer, and narrower than the face that the text was measured in. Set on
+    // a text box instead, it would also be forced on Chinese, which LibreOffice then leaves out.
+    deck.theme = { headFontFace: 'Arial', bodyFontFace: 'Arial' };
     Object.assign(deck, { title, subject: '', author: '', company: '' });
     for (const page of pages) {
         const slide = deck.addSlide();

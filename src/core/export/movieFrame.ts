@@ -1,6 +1,7 @@
 /** The size of a GIF's or video's frame, and the caption band at its foot, in pixels. */
 import type { ExportFrame } from '../contract';
 import { clamp, fitInside, type Size } from '../geometry';
+import { LINE_HEIGHT } from '../paint/typesetter';
 import { heightOf, moved, shrunkToFit, type Item, type Wrap } from './items';
 import { setStepWords, type StepWords } from './stepWords';
 import { nearestEven } from './timeline';
@@ -10,10 +11,11 @@ export interface FrameContent extends StepWords {
 }
 
 // Every player and chat app takes 1920. A GIF has no real compression, so it stays smaller.
-const LONG_SIDE = { video: 1920, gif: 1440 };
+const LONG_SIDE = { video: 1920, gif: 1600 };
 const SMALLEST_LONG_SIDE = 960;
 const WIDEST_SHAPE = 2.4;
 const MOST_FOR_WORDS = 0.3;
+const LEAST_TYPE_AREA = 0.5;
 
 const area = ({ width, height }: Size): number => width * height;
 
@@ -47,10 +49,17 @@ export function planFrame(
     const room = fitInside({ width: shape, height: 1 }, { width: side, height: side });
 
     const size = textSize(room.width, room.height);
-    const tallest = Math.max(
-        ...steps.map((step) => heightOf(setWords(wrap, step, room.width, size))),
+    // One wordy step takes smaller type, so that the picture need not shrink for all the others.
+    const heights = steps
+        .map((step) => heightOf(setWords(wrap, step, room.width, size)))
+        .sort((a, b) => a - b);
+    const needed = Math.max(
+        heights[Math.floor(heights.length * 0.7)]!,
+        heights.at(-1)! * LEAST_TYPE_AREA,
     );
-    const band = tallest && Math.min(tallest + 1.6 * size, room.height * MOST_FOR_WORDS);
+    const band =
+        needed &&
+        Math.min(Math.max(needed, size * LINE_HEIGHT) + 1.6 * size, room.height * MOST_FOR_WORDS);
 
     const scale = Math.min(1, most / (room.height + band));
     const captionHeight = band && nearestEven(band * scale);

@@ -1,6 +1,7 @@
 /** The one layout of a PDF page and a slide, in points. */
 import { clamp, fitInside, type Size } from '../geometry';
 import type { Rect } from '../markup/rect';
+import { isRightToLeft } from '../paint/typesetter';
 import {
     heightOf,
     moved,
@@ -35,12 +36,13 @@ const COLORS = {
     accent: '#D02647',
     ink: '#111827',
     muted: '#6B7280',
-    panel: '#F3F4F6',
-    edge: '#D1D5DB',
+    panel: '#EEF0F3',
+    edge: '#C9CED6',
 };
 const PICTURE_MARGIN = 22;
 const TEXT_MARGIN = 44;
-const EDGE = 0.75;
+const LONG_CAPTION = 120;
+const EDGE = 1.25;
 const BADGE = { width: 58, height: 22, inset: 8 };
 
 const heading = (size: number): TextStyle => ({
@@ -74,12 +76,17 @@ function picturePanel({ picture, isVideo }: PageContent, panel: Size): Item[] {
     ];
 }
 
-function guideTitle(wrap: Wrap, { title }: PageContent, room: Rect): Item[] {
+function guideTitle(
+    wrap: Wrap,
+    { title }: PageContent,
+    room: Rect,
+    align: TextStyle['align'] = 'left',
+): Item[] {
     const items = shrunkToFit(room.height, (scale) => [
         setText(
             wrap,
             title,
-            { size: 12 * scale, bold: false, color: COLORS.muted, align: 'left' },
+            { size: 12 * scale, bold: false, color: COLORS.muted, align },
             { x: 0, y: 0, width: room.width },
         ),
     ]);
@@ -96,16 +103,22 @@ function sideBySide(wrap: Wrap, content: PageContent): Item[] {
     const footer = { x, y: PAGE.height - 42, width, height: 34 };
 
     const labelSize = caption || notes.length > 0 ? 18 : 34;
-    const label = setText(wrap, stepLabel(content), heading(labelSize), { x: 0, y: 0, width });
+    const align = isRightToLeft(caption) ? 'right' : 'left';
+    const label = setText(
+        wrap,
+        stepLabel(content),
+        { ...heading(labelSize), align },
+        { x: 0, y: 0, width },
+    );
     const wordsTop = label.height + 10;
     const words = shrunkToFit(footer.y - 2 * PICTURE_MARGIN - wordsTop, (scale) =>
-        setStepWords(wrap, content, body(26 * scale), width),
+        setStepWords(wrap, content, body((caption.length > LONG_CAPTION ? 21 : 26) * scale), width),
     );
     const column = [label, ...moved(words, 0, wordsTop)];
     return [
         ...picturePanel(content, panel),
         ...moved(column, x, (footer.y + 10 - heightOf(column)) / 2),
-        ...guideTitle(wrap, content, footer),
+        ...guideTitle(wrap, content, footer, align),
     ];
 }
 
@@ -117,14 +130,14 @@ function stacked(wrap: Wrap, content: PageContent): Item[] {
     const words = shrunkToFit(112, (scale) =>
         setStepWords(wrap, content, body(20 * scale), PAGE.width - x - TEXT_MARGIN),
     );
-    const top = PAGE.height - Math.max(heightOf(words), 58) - 2 * padding;
-    const place = { x: TEXT_MARGIN, y: top + padding + 1.5, width: labelWidth };
+    const place = { x: TEXT_MARGIN, y: 1, width: labelWidth };
     const label = setText(wrap, stepLabel(content), heading(18), place);
+    const title = guideTitle(wrap, content, { ...place, y: heightOf([label]) + 2, height: 32 });
+    const strip = [label, ...moved(words, x, 0), ...title];
+    const top = PAGE.height - Math.max(heightOf(strip), 52) - 2 * padding;
     return [
         ...picturePanel(content, { width: PAGE.width, height: top }),
-        label,
-        ...moved(words, x, top + padding),
-        ...guideTitle(wrap, content, { ...place, y: heightOf([label]) + 2, height: 40 }),
+        ...moved(strip, 0, top + padding),
     ];
 }
 

@@ -1,6 +1,7 @@
 import {
     fileNameOf,
     FORMATS,
+    isUnfinished,
     obstacleTo,
     SECONDS_PER_SLIDE,
     stepsUsedBy,
@@ -8,6 +9,7 @@ import {
     type ExportOptions,
 } from '@/core/export/job';
 import { checkMayExport, type ExportFormat } from '@/core/guide/limits';
+import type { Step } from '@/core/guide/model';
 import { Problem } from '@/core/problem';
 import { files } from '@/lib/files';
 import { addToGallery } from '@/lib/gallery';
@@ -15,8 +17,15 @@ import { newId } from '@/lib/ids';
 import { sharing } from '@/lib/share';
 import type { NamedFile } from '@/lib/share/types';
 import { currentPlan } from '@/stores/plans';
-import { read, write } from '../db/database';
-import { deleteJob, insertJob, selectJob, selectJobsOfGuide, updateJob } from '../db/exportJobs';
+import { read, write, type Db } from '../db/database';
+import {
+    deleteJob,
+    insertJob,
+    selectJob,
+    selectJobsOfGuide,
+    selectJobSteps,
+    updateJob,
+} from '../db/exportJobs';
 import { requireGuide } from '../db/guides';
 import { selectSteps } from '../db/steps';
 import { abandonUploads } from '../db/uploads';
@@ -29,6 +38,24 @@ export const USUAL_OPTIONS: ExportOptions = {
 
 export function listExports(guideId: string): Promise<ExportJob[]> {
     return read((db) => selectJobsOfGuide(db, guideId));
+}
+
+/** A second tap must not make the same file twice. */
+async function findWaitingTwin(
+    db: Db,
+    job: ExportJob,
+    steps: readonly Step[],
+): Promise<ExportJob | undefined> {
+    const outline = ({ title, format, options }: ExportJob, held: unknown): string =>
+        JSON.stringify([title, format, options, held]);
+    const wanted = outline(
+        job,
+        steps.map(({ id, caption }) => ({ stepId: id, caption })),
+    );
+    for (const other of (await selectJobsOfGuide(db, job.guideId)).filter(isUnfinished)) {
+        if (outline(other, await selectJobSteps(db, other.id)) === wanted) return other;
+    }
+    return undefined;
 }
 
 /** Adds a job for the guide as it is now. The queue takes it from there. */
@@ -60,7 +87,10 @@ export async function queueExport(
             error: null,
             createdAt: Date.now(),
         };
-        await insertJob(db, job, stepsUsedBy(format, steps));
+        const used = stepsUsedBy(format, steps);
+        const twin = await findWaitingTwin(db, job, used);
+        if (twin) return twin;
+        await insertJob(db, job, used);
         return job;
     });
 }

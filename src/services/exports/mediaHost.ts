@@ -37,11 +37,15 @@ async function untilStalled<Result>(
     const transferring = new AbortController();
     const stop = (): void => transferring.abort();
     let watch = setTimeout(stop, LONGEST_STALL_MS);
-    signal?.addEventListener('abort', stop);
+    // Once the last byte has left, only the answer tells which upload to delete again.
+    let done = 0;
+    const cancel = (): void => void (done < 1 && stop());
+    signal?.addEventListener('abort', cancel);
     try {
         return await work(transferring.signal, (fraction) => {
             clearTimeout(watch);
             watch = setTimeout(stop, LONGEST_STALL_MS);
+            done = fraction;
             onProgress?.(fraction);
         });
     } catch (error) {
@@ -49,7 +53,7 @@ async function untilStalled<Result>(
         throw error instanceof Cancelled ? new NoConnection() : error;
     } finally {
         clearTimeout(watch);
-        signal?.removeEventListener('abort', stop);
+        signal?.removeEventListener('abort', cancel);
     }
 }
 

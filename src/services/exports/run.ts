@@ -3,10 +3,9 @@ import type { MarkedStep, MediaPath } from '@/core/guide/model';
 import { explain, Problem } from '@/core/problem';
 import { files } from '@/lib/files';
 import type { ExportProgress } from '@/stores/exportActivity';
-import { selectGuideAnnotations } from '../db/annotations';
 import type { Db } from '../db/database';
 import { selectJobSteps } from '../db/exportJobs';
-import { selectSteps } from '../db/steps';
+import { selectMarkedSteps } from '../markup';
 import { MediaUnavailable } from '../painting';
 
 /** One go at a job. It is aborted on cancelling, on signing out and when its steps change. */
@@ -27,12 +26,12 @@ export interface Run {
  * always today's, so a job cannot send what has been hidden since.
  */
 export async function stepsOfJob(db: Db, job: ExportJob): Promise<MarkedStep[]> {
-    const steps = new Map((await selectSteps(db, job.guideId)).map((step) => [step.id, step]));
-    const annotations = await selectGuideAnnotations(db, job.guideId);
+    const steps = new Map(
+        (await selectMarkedSteps(db, job.guideId)).map((step) => [step.id, step]),
+    );
     return (await selectJobSteps(db, job.id)).map(({ stepId, caption }) => ({
         ...steps.get(stepId)!,
         caption: job.options.includeCaptions ? caption : '',
-        annotations: annotations.get(stepId) ?? [],
     }));
 }
 
