@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { router, Stack } from 'expo-router';
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot, router, Stack } from 'expo-router';
+import { inMemoryContext } from 'expo-router/build/testing-library/context-stubs';
 import { Text } from 'react-native';
 import StepTrimRoute from '@/app/(signed-in)/step/[id]/trim';
 import FramesRoute from '@/app/(signed-in)/take/[id]/frames';
@@ -21,7 +22,7 @@ const STRIP_WIDTH = 100;
 async function openApp(file) {
     signInAs();
     const take = await takeInNewGuide(file);
-    renderRouter({
+    const routes = inMemoryContext({
         _layout: () => (
             <QueryClientProvider client={queryCache}>
                 <Stack />
@@ -34,7 +35,8 @@ async function openApp(file) {
         'step/[id]/trim': StepTrimRoute,
         'step/[id]/annotate': () => <Text>Annotate</Text>,
     });
-    jest.useRealTimers();
+    render(<ExpoRoot context={routes} location="/" />);
+    await see('Editor');
     return take;
 }
 
