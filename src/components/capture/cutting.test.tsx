@@ -16,6 +16,8 @@ import { numberedVideo } from '../../../tests/support/numberedVideo';
 import { numberedSteps, takeInNewGuide } from '../../../tests/support/takes';
 import { stillStretchVideo } from '../../../tests/support/videoForms';
 
+jest.mock('react-native-reanimated', () => ({ useReducedMotion: () => true }));
+
 const PATIENT = { timeout: 30_000 };
 const STRIP_WIDTH = 100;
 
@@ -87,6 +89,7 @@ test('frames are marked, saved as shown, and one is replaced', async () => {
     await see('Annotate');
     expect((await getDraft(step.id)).picture.frameTimeMs).toBe(500);
     await waitFor(() => expect(livePlayers.size).toBe(0), PATIENT);
+    screen.unmount();
 });
 
 test('a silent clip is trimmed with mute locked on, and a later change can be discarded', async () => {
@@ -117,4 +120,5 @@ test('a silent clip is trimmed with mute locked on, and a later change can be di
     await see('Editor');
     await open(`/step/${step.id}/trim`);
     await see('Length 0:01.00');
+    screen.unmount();
 });
