@@ -66,6 +66,9 @@ test('the frames saved are the frames shown, in a variable-rate file with one ke
     await page.reload();
     await button(page, /^Step 1, frame/).tap();
     await expectPreview(page, 13);
+    await page.setViewportSize({ width: 640, height: 360 });
+    await expect.poll(async () => (await strip.boundingBox())?.x).toBeGreaterThan(320);
+    await expectPreview(page, 13);
     await button(page, 'Remove step 1').tap();
     await button(page, 'Add 3 steps').tap();
 

@@ -9,10 +9,13 @@ const FILL = { width: '100%', height: '100%' } as const;
 
 /** Fills its parent with a video that has no controls of its own. */
 export function PlaybackView({ playback }: { playback: Playback }): ReactElement {
-    const { attach, player, state, pause } = playback;
+    const { attach, player, state, show, pause } = playback;
     // Until then it may be showing its first frame, which a trim may have cut away.
     const ready = useStore(state, (now) => now.status === 'ready');
     const held = useStore(state, (now) => now.held);
+
+    // In a browser each new view, as after turning the screen, starts at the first frame.
+    useEffect(() => show(state.getState().timeMs), [show, state]);
 
     // Out of sight, nothing would be running to stop the video at its window's end.
     useEffect(() => {

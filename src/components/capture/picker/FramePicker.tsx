@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { DARK } from '@/components/ui/look';
 import { PillButton } from '@/components/ui/PillButton';
 import { Stage } from '@/components/ui/Stage';
 import { Words } from '@/components/ui/Words';
-import { inTimeOrder, isClip, startOf, without } from '@/core/guide/picks';
+import { inTimeOrder, isClip, without } from '@/core/guide/picks';
 import { counted } from '@/core/text';
+import { useCurrentPick } from '@/hooks/useCurrentPick';
 import { usePicks } from '@/hooks/useCutting';
 import { useLongSave } from '@/hooks/useLongSave';
 import { addPicks } from '@/services/cutSteps';
@@ -28,9 +28,7 @@ export function FramePicker({ open, at }: { open: OpenTake; at?: number }): Reac
     const { cutting, playback, leave } = open;
     const [picks, change] = usePicks(cutting);
     const ordered = inTimeOrder(picks);
-    const current = useStore(playback.state, ({ timeMs, playing }) =>
-        playing ? undefined : ordered.find((pick) => startOf(pick) === timeMs),
-    );
+    const [current, visit] = useCurrentPick(playback, ordered);
     const mark = current && !isClip(current) ? current : undefined;
 
     const adding = useLongSave(
@@ -95,7 +93,7 @@ export function FramePicker({ open, at }: { open: OpenTake; at?: number }): Reac
                         frames={open.frames}
                         picks={picks}
                         current={current}
-                        onVisit={(pick) => playback.show(startOf(pick))}
+                        onVisit={visit}
                         onRemove={(pick) => change((before) => without(before, pick))}
                     />
                 ) : (

@@ -5,11 +5,14 @@ import { Glyph, type GlyphName } from '@/components/ui/Glyph';
 import { DARK } from '@/components/ui/look';
 import { Tap, type TapProps } from '@/components/ui/Tap';
 import { Words } from '@/components/ui/Words';
+import { COLUMN_WIDTH } from '@/constants/type';
 import { fitInside, type Size } from '@/core/geometry';
 import { PlaybackView } from '../PlaybackView';
 import type { OpenTake } from './TakeStage';
 
 const { tw } = DARK;
+
+const RAILS_WIDTH = 200;
 
 interface Props {
     open: OpenTake;
@@ -27,9 +30,14 @@ export function TakePreview({ open, leftTools, rightTools, overlay }: Props): Re
     const failed = useStore(open.playback.state, (now) => now.status === 'failed');
     const size = fitInside(take, room);
     const below = take.width >= take.height && screen.width < screen.height;
+    const maxWidth = Math.max(COLUMN_WIDTH, (room.height * take.width) / take.height + RAILS_WIDTH);
     const rail = tw`w-20 justify-center gap-1`;
     return (
-        <View style={tw.style('min-h-44 flex-1', !below && 'flex-row')}>
+        <View
+            style={[
+                tw.style('min-h-44 w-full flex-1 self-center', !below && 'flex-row'),
+                { maxWidth },
+            ]}>
             {!below && <View style={rail}>{leftTools}</View>}
             <View style={tw`flex-1`} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
                 <View style={tw`absolute inset-0 items-center justify-center`}>

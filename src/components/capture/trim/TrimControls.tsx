@@ -169,15 +169,27 @@ function EdgeButtons({ name, timeMs, onHere, onNudge }: EdgeButtonsProps): React
                 size={20}
                 onPress={() => onNudge(-1)}
             />
-            <Tap
-                label={`${name} here`}
-                style={tw`flex-1 items-center justify-center`}
-                onPress={onHere}>
-                <Words variant="label" maxFontSizeMultiplier={1.1}>{`${name} here`}</Words>
-                <Words variant="meta" tone="muted" maxFontSizeMultiplier={1.3} style={EVEN_DIGITS}>
-                    {clockText(timeMs, 2)}
-                </Words>
-            </Tap>
+            <View style={tw`flex-1`}>
+                <Tap
+                    label={`${name} here`}
+                    style={tw`items-center justify-center pb-4`}
+                    onPress={onHere}>
+                    <Words variant="label" maxFontSizeMultiplier={1.1}>{`${name} here`}</Words>
+                </Tap>
+                <View
+                    style={[
+                        tw`absolute inset-x-0 bottom-1 items-center`,
+                        { pointerEvents: 'none' },
+                    ]}>
+                    <Words
+                        variant="meta"
+                        tone="muted"
+                        maxFontSizeMultiplier={1.1}
+                        style={EVEN_DIGITS}>
+                        {clockText(timeMs, 2)}
+                    </Words>
+                </View>
+            </View>
             <IconButton
                 label={`${name} one frame later`}
                 icon="chevron-forward"

@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { ClipCovers } from '@/components/player/ClipCovers';
 import { Field } from '@/components/ui/Field';
 import { DARK } from '@/components/ui/look';
@@ -11,8 +10,6 @@ import { TEXT_LIMITS } from '@/core/guide/model';
 import {
     inTimeOrder,
     isClip,
-    markAt,
-    startOf,
     withClip,
     without,
     type ClipPick,
@@ -20,6 +17,7 @@ import {
 } from '@/core/guide/picks';
 import { trimFault } from '@/core/guide/trim';
 import { counted } from '@/core/text';
+import { useCurrentPick } from '@/hooks/useCurrentPick';
 import { usePicks } from '@/hooks/useCutting';
 import { openingClip } from '@/services/cutting';
 import { markShownFrame } from '../take/marking';
@@ -47,9 +45,8 @@ export function VideoTrim({ open, at }: { open: OpenTake; at?: number }): ReactN
     const ordered = inTimeOrder(picks);
     const clips = ordered.filter(isClip);
     const clip = (clips.find(({ id }) => id === clipId) ?? clips[0]) as ClipPick;
-    const mark = useStore(playback.state, (now) =>
-        now.playing ? undefined : markAt(picks, now.timeMs),
-    );
+    const [current, goTo] = useCurrentPick(playback, ordered);
+    const mark = current && !isClip(current) ? current : undefined;
     const faulty = clips.find((other) => trimFault(other, take.durationMs));
     const adding = ordered.length - Number(purpose !== 'add');
 
@@ -62,7 +59,7 @@ export function VideoTrim({ open, at }: { open: OpenTake; at?: number }): ReactN
 
     function visit(pick: TakePick): void {
         if (isClip(pick)) select(pick.id);
-        playback.show(startOf(pick));
+        goTo(pick);
     }
 
     function remove(pick: TakePick): void {
