@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useAction } from '@/hooks/useAction';
 import type { OutlinedGuide } from '@/hooks/useGuide';
@@ -55,7 +55,10 @@ export function GuideEditor({
         edit: ({ id, type }) =>
             router.navigate(`/step/${id}/${type === 'video' ? 'trim' : 'annotate'}`),
         remove: ({ id }) => remove([id]),
-        showMenu: setMenuStep,
+        showMenu(step) {
+            Keyboard.dismiss();
+            setMenuStep(step);
+        },
         toggle,
         setWriting: ({ id }, writing) =>
             setWritingId((before) => (writing ? id : before === id ? null : before)),

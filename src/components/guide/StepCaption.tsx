@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { TYPE } from '@/constants/type';
 import { TEXT_LIMITS, type Step } from '@/core/guide/model';
@@ -14,12 +14,16 @@ interface Props {
     onWriting: (writing: boolean) => void;
 }
 
+// The card shrinks when the field closes, which must not move a button from under the tap.
+const CLOSE_DELAY_MS = 400;
+
 /** Reads as plain text on the card, and turns into a field under the finger. */
 export function StepCaption({ step, writing, onWriting }: Props): ReactNode {
     const { tw, colors, dark } = useLook();
     const { value, error, onChangeText, onBlur } = useTypedText(step.caption, (typed) =>
         setCaption(step.id, typed),
     );
+    const closing = useRef<ReturnType<typeof setTimeout>>(undefined);
     const edge = error ? 'border-danger' : writing ? 'border-muted bg-page' : 'border-transparent';
     return (
         <View style={tw`-ml-1.5 flex-1 rounded-lg border ${edge}`}>
@@ -34,10 +38,13 @@ export function StepCaption({ step, writing, onWriting }: Props): ReactNode {
                 scrollEnabled={writing}
                 value={value}
                 onChangeText={(typed) => onChangeText(keepVisible(typed, TEXT_LIMITS.caption))}
-                onFocus={() => onWriting(true)}
+                onFocus={() => {
+                    clearTimeout(closing.current);
+                    onWriting(true);
+                }}
                 onBlur={() => {
                     onBlur();
-                    onWriting(false);
+                    closing.current = setTimeout(() => onWriting(false), CLOSE_DELAY_MS);
                 }}
                 style={[
                     TYPE.secondary,

@@ -109,7 +109,7 @@ function EditableCard({ step, marked, writing, drag, actions }: Props): ReactNod
                     <IconButton
                         {...small}
                         label={`Edit ${name}`}
-                        icon={step.type === 'video' ? 'cut-outline' : 'pencil-outline'}
+                        icon={step.type === 'video' ? 'cut-outline' : 'create-outline'}
                         onPress={() => actions.edit(step)}
                     />
                     <IconButton

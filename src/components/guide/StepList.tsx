@@ -52,11 +52,17 @@ export function StepList({
         index * height +
         (writingAt >= 0 && index > writingAt ? CARD.extraWhileWriting : 0);
 
-    const centre = useEffectEvent((id: string | null | undefined) => {
+    const scrolled = useRef(0);
+    const bringIntoView = useEffectEvent((id: string | null | undefined) => {
         const index = steps.findIndex((step) => step.id === id);
         if (index < 0) return;
-        const offset = topOf(index) - Math.max(0, listHeight - heightAt(index)) / 2;
-        list.current?.scrollToOffset({ offset: Math.max(0, offset), animated: false });
+        const spare = Math.max(0, listHeight - heightAt(index));
+        const gapAbove = topOf(index) - scrolled.current;
+        if (gapAbove >= 0 && gapAbove <= spare) return;
+        list.current?.scrollToOffset({
+            offset: Math.max(0, topOf(index) - spare / 2),
+            animated: false,
+        });
     });
 
     // The list follows the shown step to its new place, and keeps it marked for a moment.
@@ -66,17 +72,20 @@ export function StepList({
     const measured = headerHeight > 0 && listHeight > 0;
     useEffect(() => {
         if (!measured || shownAt < 0) return;
-        centre(shown.id);
+        bringIntoView(shown.id);
         const timer = setTimeout(() => setFaded(shown), MARKED_MS);
         return () => clearTimeout(timer);
     }, [measured, shown, shownAt]);
 
     // The list changes height when the keyboard comes up.
-    useEffect(() => centre(writingId), [writingId, listHeight]);
+    useEffect(() => bringIntoView(writingId), [writingId, listHeight]);
 
     return (
         <ReorderList
             ref={list}
+            onScrollOffsetChange={(offset) => {
+                scrolled.current = offset;
+            }}
             onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
             items={steps}
             header={

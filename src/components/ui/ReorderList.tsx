@@ -18,11 +18,14 @@ interface Props<Item> extends Pick<
     renderRow: RowRenderer<Item>;
     /** Resolves to whether the move was saved. */
     onMove: (item: Item, to: number) => Promise<boolean>;
+    onScrollOffsetChange?: (offset: number) => void;
     ref?: Ref<FlatList<Item>>;
 }
 
 // Drags start only along the right edge, where the handles are.
 const HANDLE_COLUMN = { right: 0, width: 64 };
+
+const RESTING_SCREENS = 5;
 
 const keyOf = ({ id }: { id: string }): string => id;
 
@@ -38,6 +41,8 @@ export function ReorderList<Item extends { readonly id: string }>({
     const { tw } = useLook();
     // A dropped row stays where it landed while the move is saved and read back.
     const [dropped, setDropped] = useState<{ over: readonly Item[]; order: Item[] } | null>(null);
+    // Few rows are mounted, but the dragged one must stay so however far the list scrolls.
+    const [reach, setReach] = useState({ from: 0, rows: 0 });
     return (
         <DraggableFlatList
             data={dropped?.over === items ? dropped.order : (items as Item[])}
@@ -51,9 +56,17 @@ export function ReorderList<Item extends { readonly id: string }>({
             dragHitSlop={HANDLE_COLUMN}
             autoscrollThreshold={60}
             autoscrollSpeed={300}
-            onDragBegin={hapticPress}
-            onPlaceholderIndexChange={hapticTick}
+            windowSize={RESTING_SCREENS + reach.rows}
+            onDragBegin={(from) => {
+                hapticPress();
+                setReach({ from, rows: 0 });
+            }}
+            onPlaceholderIndexChange={(index) => {
+                hapticTick();
+                setReach(({ from }) => ({ from, rows: Math.abs(index - from) }));
+            }}
             onDragEnd={async ({ data, from, to }) => {
+                setReach({ from: 0, rows: 0 });
                 const moved = data[to];
                 if (from === to || !moved) return;
                 setDropped({ over: items, order: data });
