@@ -56,6 +56,7 @@ test('Acceptance 7: Free guide limit', async ({ page }) => {
     await button(page, 'New guide').tap();
     await expect(page).toHaveURL(/paywall/);
     await button(page, 'Buy').tap();
+    await inDialog(page, 'Subscribe').tap();
     await expect(heading(page, 'New guide')).toBeVisible();
 });
 
@@ -91,7 +92,7 @@ test('categories are dragged and renamed, and guides duplicated and moved', asyn
     await expect
         .poll(() => appCall(page, 'listCategories'))
         .toMatchObject([{ name: 'Sales' }, { name: 'Onboarding' }]);
-    await button(page, 'More for Sales').tap();
+    await button(page, 'More for Sales').click();
     await inDialog(page, 'Rename').tap();
     await field(page, 'Name').fill('Support');
     await button(page, 'Save').tap();
@@ -294,5 +295,6 @@ test('picks beyond the free steps show the room left and outlast the Paywall', a
     await expect(heading(page, 'Room for 1 more step')).toBeVisible();
     await inDialog(page, 'See plans').tap();
     await button(page, 'Buy').tap();
+    await inDialog(page, 'Subscribe').tap();
     await expect(heading(page, '16 steps')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { hapticPress } from '@/lib/haptics';
 
@@ -13,7 +13,15 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'o
 const THUMB_SIZED: ViewStyle = { minWidth: 44, minHeight: 44 };
 
 /** Whatever can be tapped: named, large enough for a thumb, and visibly pressed. */
-export function Tap({ label, onPress, style, disabled, ...pressable }: TapProps): ReactNode {
+export function Tap({
+    label,
+    onPress,
+    onLongPress,
+    style,
+    disabled,
+    ...pressable
+}: TapProps): ReactNode {
+    const held = useRef(false);
     return (
         <Pressable
             role="button"
@@ -22,6 +30,20 @@ export function Tap({ label, onPress, style, disabled, ...pressable }: TapProps)
             onPress={() => {
                 hapticPress();
                 onPress();
+            }}
+            onLongPress={
+                onLongPress &&
+                ((event) => {
+                    held.current = true;
+                    onLongPress(event);
+                })
+            }
+            // A browser clicks where the finger lifts, which is on whatever a long press opened.
+            onTouchEnd={(event) => {
+                if (held.current) event.preventDefault();
+            }}
+            onPressIn={() => {
+                held.current = false;
             }}
             style={({ pressed }) => [
                 THUMB_SIZED,
