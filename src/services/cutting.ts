@@ -72,15 +72,16 @@ export async function getClipCutting(stepId: string): Promise<Cutting | null> {
     return completed({ purpose: 'retrim', take, recording, step, guideId: step.guideId });
 }
 
-/** The clip that Video Trim opens with: the step's own, or the whole take. */
-export function openingClip({ purpose, take, step }: Cutting): ClipPick {
-    const own = step?.type === 'video' ? step : null;
-    const window =
-        own && purpose === 'retrim'
-            ? { startMs: own.trimStartMs, endMs: own.trimEndMs }
-            : { startMs: 0, endMs: take.durationMs };
-    const muted = !take.hasAudio || (purpose === 'retrim' && Boolean(own?.muted));
-    return { id: 0, ...window, caption: own?.caption ?? '', muted };
+/** The clip that Video Trim opens with: the step's own if it is of this take, or else all of it. */
+export function openingClip({ take, step }: Cutting): ClipPick {
+    const own = step?.type === 'video' && step.videoUri === take.localUri ? step : null;
+    return {
+        id: 0,
+        startMs: own?.trimStartMs ?? 0,
+        endMs: own?.trimEndMs ?? take.durationMs,
+        caption: step?.caption ?? '',
+        muted: !take.hasAudio || Boolean(own?.muted),
+    };
 }
 
 // These two are single statements that no other screen shows, so they skip `write` and its refresh.

@@ -8,6 +8,7 @@ import {
 } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
+import { Platform } from 'react-native';
 import type { Pixels, Size } from '@/core/geometry';
 import { Cancelled } from '@/core/work';
 import { files } from '../../files';
@@ -19,7 +20,7 @@ import { FRAME_QUALITY, THUMBNAIL_QUALITY, type OpenDecoder } from './types';
 const SMALL_PER_CALL = 8;
 const FULL_PER_CALL = 3;
 
-/** iOS returns no pictures until the player has loaded its file. */
+/** iOS returns no pictures until the player has loaded its file. Android reads the file itself. */
 function whenLoaded(player: VideoPlayer): Promise<void> {
     return new Promise((resolve, reject) => {
         const settle = ({ status }: Pick<VideoPlayer, 'status'>): void => {
@@ -65,7 +66,7 @@ export const openDecoder: OpenDecoder = (path) => {
         const uri = await files.uri(path);
         if (closed) throw new Cancelled();
         player ??= createVideoPlayer(uri);
-        await whenLoaded(player);
+        if (Platform.OS === 'ios') await whenLoaded(player);
         return player;
     }
 
