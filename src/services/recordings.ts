@@ -55,7 +55,7 @@ export function listInterrupted(): Promise<InterruptedRecording[]> {
     );
 }
 
-export function checkNoClips(clipCount: number): void {
+function checkNoClips(clipCount: number): void {
     if (clipCount === 0) return;
     throw new Problem(
         `This recording is played by ${counted(clipCount, 'video step')}, so it cannot be deleted.`,

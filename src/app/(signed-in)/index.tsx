@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { TakeBanner } from '@/components/capture/recorder/TakeBanner';
 import { CategoryList } from '@/components/library/CategoryList';
 import { openNewCategory } from '@/components/library/categoryPanels';
 import { IconButton } from '@/components/ui/IconButton';
@@ -32,6 +33,7 @@ export default function LibraryRoute(): ReactNode {
                 </>
             }
             footer={<PillButton label="New category" icon="add" onPress={newCategory} />}>
+            <TakeBanner />
             <Loaded query={query} noun="library">
                 {(library) => <CategoryList {...library} open={open} />}
             </Loaded>

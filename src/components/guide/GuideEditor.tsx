@@ -7,6 +7,7 @@ import type { OutlinedGuide } from '@/hooks/useGuide';
 import { useScreenshots, type Screenshots } from '@/hooks/useScreenshots';
 import { useStepEditing } from '@/hooks/useStepEditing';
 import type { StepOutline } from '@/services/steps';
+import { TakeBanner } from '../capture/recorder/TakeBanner';
 import { IconButton } from '../ui/IconButton';
 import { useLook } from '../ui/look';
 import { Page } from '../ui/Page';
@@ -103,6 +104,7 @@ export function GuideEditor({
 
     return (
         <Page parent={`/category/${guide.categoryId}`} {...frame}>
+            <TakeBanner />
             <KeyboardAvoidingView automaticOffset behavior="padding" style={tw`flex-1`}>
                 <StepList
                     steps={steps}

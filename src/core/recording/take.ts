@@ -17,7 +17,13 @@ export type Take =
           readonly startedAt: Instant;
           readonly leftAtMs: number | null;
       }
-    | { readonly phase: 'stopping'; readonly cause: StopCause; readonly leftAtMs: number | null }
+    | {
+          readonly phase: 'stopping';
+          readonly sound: Sound;
+          readonly cause: StopCause;
+          /** Null when the app did not see it begin. */
+          readonly elapsedMs: number | null;
+      }
     | { readonly phase: 'ready'; readonly recordingId: string }
     | { readonly phase: 'denied' }
     | { readonly phase: 'failed'; readonly message: string };
@@ -30,7 +36,7 @@ export type TakeEvent =
     | { readonly type: 'saved'; readonly recordingId: string }
     | { readonly type: 'fail'; readonly message: string };
 
-type In<Phase extends Take['phase']> = Extract<Take, { phase: Phase }>;
+export type TakeIn<Phase extends Take['phase']> = Extract<Take, { phase: Phase }>;
 
 export const NO_TAKE: Take = { phase: 'idle' };
 
@@ -53,7 +59,7 @@ function whileAsking(take: Take, event: TakeEvent): Take {
         : { phase: 'countdown', sound: event.sound, secondsLeft: COUNTDOWN_SECONDS };
 }
 
-function whileCountingDown(take: In<'countdown'>, event: TakeEvent): Take {
+function whileCountingDown(take: TakeIn<'countdown'>, event: TakeEvent): Take {
     const { sound, secondsLeft } = take;
     switch (event.type) {
         case 'tick':
@@ -70,27 +76,27 @@ function whileCountingDown(take: In<'countdown'>, event: TakeEvent): Take {
     }
 }
 
-function whileStarting(take: In<'starting'>, event: TakeEvent, now: Instant): Take {
-    const leftAtMs = take.hasLeft ? 0 : null;
+function whileStarting(take: TakeIn<'starting'>, event: TakeEvent, now: Instant): Take {
+    const { sound, hasLeft } = take;
     switch (event.type) {
         case 'began':
-            return { phase: 'recording', sound: take.sound, startedAt: now, leftAtMs };
+            return { phase: 'recording', sound, startedAt: now, leftAtMs: hasLeft ? 0 : null };
         case 'left':
             return { ...take, hasLeft: true };
         case 'returned':
             return { ...take, hasLeft: false };
         // The whole take went by while the app was suspended.
         case 'ended':
-            return { phase: 'stopping', cause: event.cause, leftAtMs };
+            return { phase: 'stopping', sound, cause: event.cause, elapsedMs: null };
         default:
             return take;
     }
 }
 
-function whileRecording(take: In<'recording'>, event: TakeEvent, now: Instant): Take {
-    const { leftAtMs } = take;
+function whileRecording(take: TakeIn<'recording'>, event: TakeEvent, now: Instant): Take {
+    const { sound, leftAtMs } = take;
     const elapsedMs = Math.max(0, now - take.startedAt);
-    const stop = (cause: StopCause): Take => ({ phase: 'stopping', cause, leftAtMs });
+    const stop = (cause: StopCause): Take => ({ phase: 'stopping', sound, cause, elapsedMs });
     switch (event.type) {
         case 'tick':
             return elapsedMs >= LONGEST_TAKE_MS ? stop('limit') : take;

@@ -24,5 +24,5 @@ export interface Pictures {
         options: { format: PictureFormat; longSide: number },
     ): Promise<Size>;
     /** Drops the picker's copy. The picture in the photo library is untouched. */
-    discard(picked: PickedPicture): void;
+    discard(picked: Pick<PickedPicture, 'uri'>): void;
 }
