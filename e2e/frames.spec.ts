@@ -1,6 +1,10 @@
 import { writeFileSync } from 'node:fs';
 import { frameNumbers, numberedVideo, toneAt } from '../tests/support/numberedVideo';
-import { reorderedVideo, stillStretchVideo } from '../tests/support/videoForms';
+import {
+    narratedScreensVideo,
+    reorderedVideo,
+    stillStretchVideo,
+} from '../tests/support/videoForms';
 import { appCall, button, expect, field, openRoute, readMedia, test } from './support/app';
 import { SMALL_PHONE } from './support/browser';
 import { importedTake, numberedSteps, slider, tapTimeline } from './support/takes';
@@ -174,6 +178,50 @@ test('picks beyond the free plan’s room are kept across the Paywall', async ({
         'image 60',
         'image 0',
     ]);
+});
+
+test('suggestions join the author’s own mark, and bring their tap area as a rectangle', async ({
+    page,
+}) => {
+    const take = await importedTake(page, narratedScreensVideo());
+    await openRoute(page, `/take/${take.id}/frames`);
+    await tapTimeline(page, 0.5);
+    await button(page, 'Mark frame').tap();
+    await expect(page.getByText('Finding steps')).toBeHidden();
+    await expect(page.getByTestId('suggestion')).toHaveCount(2);
+
+    await button(page, 'Use 2 suggestions').tap();
+    await expect(page.getByTestId('tap-highlight')).toBeVisible();
+    const highlights = page.getByRole('switch', { name: 'Highlights' });
+    await highlights.tap();
+    await expect(page.getByTestId('tap-highlight')).toBeHidden();
+    await highlights.tap();
+    await button(page, 'Add 3 steps').tap();
+
+    await expect(page).toHaveURL(/annotate$/);
+    const steps = await appCall(page, 'listMarkedSteps', take.guideId);
+    expect(steps.map(({ frameTimeMs }) => Math.floor(frameTimeMs / 3000))).toEqual([0, 1, 2]);
+    expect(steps[1]).toMatchObject({ frameTimeMs: 4500, annotations: [] });
+    expect(steps[0].annotations).toMatchObject([
+        { kind: 'rect', x: expect.closeTo(0.25, 1), y: expect.closeTo(0.7, 1) },
+    ]);
+});
+
+test('a narrated take is split into clips in the pauses nearest its changes of screen', async ({
+    page,
+}) => {
+    const take = await importedTake(page, narratedScreensVideo());
+    await openRoute(page, `/take/${take.id}/trim`);
+    await button(page, 'Split into clips').tap();
+    await expect(button(page, /^Step 3, clip/)).toBeVisible();
+    await button(page, 'Save').tap();
+
+    await expect(page).not.toHaveURL(/trim/);
+    const steps = await appCall(page, 'listSteps', take.guideId);
+    const cuts = [...steps.map(({ trimStartMs }) => trimStartMs), 9000];
+    expect(cuts).toEqual([0, ...steps.map(({ trimEndMs }) => trimEndMs)]);
+    expect(Math.abs(cuts[1] - 3700)).toBeLessThan(300);
+    expect(Math.abs(cuts[2] - 5500)).toBeLessThan(300);
 });
 
 test('a take whose file is gone, or that is deleted, says so', async ({ page }) => {

@@ -54,3 +54,34 @@ export function rotatedVideoBytes() {
 /** The number on each of several JPEGs, read in one run of ffmpeg. */
 export const pictureNumbers = (jpegs: Uint8Array[]) =>
     jpegs.length > 0 ? frameNumbers(Buffer.concat(jpegs), ['-f', 'mjpeg']) : [];
+
+/**
+ * Three screens of three seconds each. The first is left by a button that darkens when pressed.
+ * The narration pauses from 3.4 to 4 s and from 5.2 to 5.8 s.
+ */
+export function narratedScreensVideo() {
+    const box = (place, color, when) => `drawbox=${place}:${color}:t=fill:enable='${when}'`;
+    const screens = [
+        'color=white:s=360x800:r=30:d=9',
+        box('40:120:280:200', 'gray', 'lt(t,3)'),
+        box('90:560:180:64', '0x2B7CEA', 'lt(t,3)'),
+        box('90:560:180:64', '0x123A78', 'between(t,2.7,2.99)'),
+        box('0:80:360:400', 'darkgreen', 'between(t,3,5.99)'),
+        box('0:360:360:440', 'maroon', 'gte(t,6)'),
+    ];
+    const voice = "aevalsrc='0.5*sin(2*PI*440*t)*not(between(t,3.4,4)+between(t,5.2,5.8))':d=9";
+    return generatedFile(
+        'mp4',
+        '-f',
+        'lavfi',
+        '-i',
+        screens.join(),
+        '-f',
+        'lavfi',
+        '-i',
+        voice,
+        ...H264,
+        '-g',
+        30,
+    );
+}

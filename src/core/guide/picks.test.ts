@@ -6,11 +6,12 @@ import {
     startOf,
     unmarked,
     withClip,
-    withClipCut,
+    withPieces,
     withMark,
     withMarkMoved,
     withSuggestions,
 } from './picks';
+import { cutAt } from './trim';
 
 const AREA = { x: 0.1, y: 0.2, w: 0.3, h: 0.1 };
 const SUGGESTIONS = [
@@ -55,7 +56,9 @@ test('a cut clip is covered by pieces of at least a second, and only the first h
     const covered = fc.property(times, (cuts) => {
         const whole = clip(3, 2000, 30_000);
         const sorted = cuts.toSorted((a, b) => a - b);
-        const pieces = inTimeOrder(withClipCut(withClip(NO_PICKS, whole), whole, sorted));
+        const pieces = inTimeOrder(
+            withPieces(withClip(NO_PICKS, whole), whole, cutAt(whole, sorted)),
+        );
         expect([...pieces.map(startOf), 30_000]).toEqual([2000, ...pieces.map((p) => p.endMs)]);
         expect(pieces.every((p) => p.endMs - p.startMs >= 1000 && p.muted)).toBe(true);
         expect(new Set(pieces.map(({ id }) => id)).size).toBe(pieces.length);

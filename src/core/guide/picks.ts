@@ -1,5 +1,5 @@
 import { clamp, type UnitBox } from '../geometry';
-import { cutAt, SHORTEST_CLIP_MS, type TimeWindow } from './trim';
+import { SHORTEST_CLIP_MS, type TimeWindow } from './trim';
 
 /** A marked frame, which becomes an image step. */
 export interface FramePick {
@@ -99,8 +99,8 @@ export function withClip(picks: Picks, clip: ClipPick): Picks {
 }
 
 /** The first piece keeps the clip's id and caption. */
-export function withClipCut(picks: Picks, clip: ClipPick, timesMs: readonly number[]): Picks {
-    return cutAt(clip, timesMs).reduce(
+export function withPieces(picks: Picks, clip: ClipPick, pieces: readonly TimeWindow[]): Picks {
+    return pieces.reduce(
         (cut, piece, index) =>
             withClip(cut, {
                 ...clip,

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { markTime, neighbourFrame, nudgedEdge } from './playhead';
 import { following, fractionAt, nextZoom, timeAt } from './timeView';
-import { trimFault, withEdgeAt } from './trim';
+import { screenPieces, trimFault, withEdgeAt } from './trim';
 
 test.each([
     [0, 1000, null],
@@ -19,6 +19,20 @@ test('one edge pushes the other rather than cross it', () => {
     const window = { startMs: 2000, endMs: 4000 };
     expect(withEdgeAt(window, 'startMs', 5000)).toEqual({ startMs: 5000, endMs: 5000 });
     expect(withEdgeAt(window, 'endMs', 1000)).toEqual({ startMs: 1000, endMs: 1000 });
+});
+
+test.each([
+    ['an import keeps its ends', { awayFromMs: null, awayToMs: null }, 0, 12_000],
+    ['a take drops the switches between apps', { awayFromMs: 900, awayToMs: 11_000 }, 2000, 9000],
+])('cut at its screens, %s', (_, away, startMs, endMs) => {
+    const screens = [
+        { startMs: 2000, endMs: 5000 },
+        { startMs: 5000, endMs: 9000 },
+    ];
+    expect(screenPieces({ startMs: 0, endMs: 12_000 }, screens, away)).toEqual([
+        { startMs, endMs: 5000 },
+        { startMs: 5000, endMs },
+    ]);
 });
 
 describe('in a take with a still stretch from 100 to 3000 ms', () => {

@@ -1,3 +1,5 @@
+import type { Recording } from './model';
+
 /** A stretch of a recording. The end is the first moment left out. */
 export interface TimeWindow {
     readonly startMs: number;
@@ -36,4 +38,25 @@ export function cutAt(window: TimeWindow, timesMs: readonly number[]): TimeWindo
         startMs = endMs;
     }
     return [...pieces, { startMs, endMs: window.endMs }];
+}
+
+/**
+ * Cuts a window where one screen gives way to the next. What comes before the first screen or
+ * after the last is dropped only where it is known to be the switch out of or back into this app.
+ */
+export function screenPieces(
+    window: TimeWindow,
+    screens: readonly TimeWindow[],
+    { awayFromMs, awayToMs }: Pick<Recording, 'awayFromMs' | 'awayToMs'>,
+): TimeWindow[] {
+    const firstMs = awayFromMs === null ? undefined : screens[0]?.startMs;
+    const lastMs = awayToMs === null ? undefined : screens[screens.length - 1]?.endMs;
+    const kept = {
+        startMs: Math.max(window.startMs, firstMs ?? 0),
+        endMs: Math.min(window.endMs, lastMs ?? Infinity),
+    };
+    return cutAt(
+        kept,
+        screens.slice(1).map(({ startMs }) => startMs),
+    );
 }

@@ -5,11 +5,13 @@ import { DARK } from '@/components/ui/look';
 import { PillButton } from '@/components/ui/PillButton';
 import { Stage } from '@/components/ui/Stage';
 import { Words } from '@/components/ui/Words';
-import { inTimeOrder, isClip, without } from '@/core/guide/picks';
+import type { Recording } from '@/core/guide/model';
+import { inTimeOrder, isClip, unmarked, without, withSuggestions } from '@/core/guide/picks';
 import { counted } from '@/core/text';
 import { useCurrentPick } from '@/hooks/useCurrentPick';
 import { usePicks } from '@/hooks/useCutting';
 import { useLongSave } from '@/hooks/useLongSave';
+import { useSuggestions } from '@/hooks/useSuggestions';
 import { addPicks } from '@/services/cutSteps';
 import { markShownFrame } from '../take/marking';
 import { PickTray } from '../take/PickTray';
@@ -20,16 +22,19 @@ import { switchTo } from '../take/takeRoutes';
 import type { OpenTake } from '../take/TakeStage';
 import { WorkDialog } from '../take/WorkDialog';
 import { FrameControls } from './FrameControls';
-import { MarkNudges } from './MarkTools';
+import { HighlightsSwitch, MarkNudges, TapHighlight } from './MarkTools';
 
 const { tw } = DARK;
 
 export function FramePicker({ open, at }: { open: OpenTake; at?: number }): ReactNode {
     const { cutting, playback, leave } = open;
     const [picks, change] = usePicks(cutting);
+    const { suggestions, progress, done } = useSuggestions(cutting.recording as Recording);
     const ordered = inTimeOrder(picks);
     const [current, visit] = useCurrentPick(playback, ordered);
     const mark = current && !isClip(current) ? current : undefined;
+    const offered = unmarked(picks, suggestions);
+    const anyTaps = [...suggestions, ...picks.frames].some(({ tapArea }) => tapArea);
 
     const adding = useLongSave(
         (options) => {
@@ -43,16 +48,32 @@ export function FramePicker({ open, at }: { open: OpenTake; at?: number }): Reac
         },
     );
 
+    function markSuggestions(): void {
+        change((before) => withSuggestions(before, suggestions));
+        if (offered[0]) playback.show(offered[0].timeMs);
+    }
+
     const preview = (
         <TakePreview
             open={open}
-            leftTools={mark && <MarkNudges {...{ open, mark, change }} suggestions={[]} />}
+            leftTools={mark && <MarkNudges {...{ open, mark, suggestions, change }} />}
+            rightTools={anyTaps && <HighlightsSwitch />}
+            overlay={mark?.tapArea && <TapHighlight area={mark.tapArea} />}
         />
     );
     const footer = (
         <>
             <RoomNote stepCount={cutting.stepCount} adding={ordered.length} />
             <View style={tw`flex-row flex-wrap justify-end gap-2`}>
+                {offered.length > 0 && (
+                    <PillButton
+                        label={`Use ${counted(offered.length, 'suggestion')}`}
+                        kind="outlined"
+                        size="small"
+                        style={tw`grow`}
+                        onPress={markSuggestions}
+                    />
+                )}
                 <PillButton
                     label={`Add ${counted(ordered.length, 'step')}`}
                     size="small"
@@ -62,6 +83,17 @@ export function FramePicker({ open, at }: { open: OpenTake; at?: number }): Reac
                 />
             </View>
         </>
+    );
+    const finding = !done && (
+        <Words
+            role="progressbar"
+            aria-label="Finding steps"
+            aria-valuenow={Math.floor(progress * 100)}
+            variant="meta"
+            tone="muted"
+            numberOfLines={1}>
+            {`Finding steps ${Math.floor(progress * 100)}%`}
+        </Words>
     );
 
     return (
@@ -78,7 +110,11 @@ export function FramePicker({ open, at }: { open: OpenTake; at?: number }): Reac
                 />
             }>
             <TakeLayout preview={preview} footer={footer}>
-                <FrameControls open={open} picks={picks}>
+                <FrameControls
+                    open={open}
+                    picks={picks}
+                    suggestedMs={offered.map(({ timeMs }) => timeMs)}
+                    readout={finding}>
                     <PillButton
                         label="Mark frame"
                         icon={mark ? 'bookmark' : 'bookmark-outline'}

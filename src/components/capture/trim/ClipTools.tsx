@@ -1,17 +1,22 @@
-import { type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import type { Recording } from '@/core/guide/model';
 import {
     nextClipId,
     nextClipWindow,
     withClip,
-    withClipCut,
+    withPieces,
     type ClipPick,
     type Picks,
 } from '@/core/guide/picks';
-import { cutAt } from '@/core/guide/trim';
+import { cutAt, screenPieces, type TimeWindow } from '@/core/guide/trim';
+import { clipBoundaries } from '@/core/suggest/clipBoundaries';
 import type { ChangePicks } from '@/hooks/useCutting';
-import { showToast } from '@/stores/prompts';
+import { useLoudness } from '@/hooks/useLoudness';
+import { useSuggestions } from '@/hooks/useSuggestions';
+import { hideToast, showToast } from '@/stores/prompts';
 import { Tool } from '../take/TakePreview';
 import type { OpenTake } from '../take/TakeStage';
+import { WorkDialog } from '../take/WorkDialog';
 
 interface Props {
     open: OpenTake;
@@ -24,15 +29,20 @@ interface Props {
 /** The three ways to get more clips from one take. */
 export function ClipTools({ open, picks, clip, change, select }: Props): ReactNode {
     const { playback } = open;
-    const { take } = open.cutting;
+    const { take, recording } = open.cutting;
+    const [finding, setFinding] = useState(false);
+
+    // Undo means nothing once the screen has gone.
+    useEffect(() => hideToast, []);
 
     function splitHere(): void {
         playback.pause();
         const { timeMs } = playback.state.getState();
-        if (cutAt(clip, [timeMs]).length === 1) {
+        const pieces = cutAt(clip, [timeMs]);
+        if (pieces.length === 1) {
             return showToast('Move the playhead to at least 1 second from each end of the clip.');
         }
-        change((before) => withClipCut(before, clip, [timeMs]));
+        change((before) => withPieces(before, clip, pieces));
         select(nextClipId(picks));
     }
 
@@ -44,10 +54,53 @@ export function ClipTools({ open, picks, clip, change, select }: Props): ReactNo
         playback.show(window.startMs);
     }
 
+    function splitAtScreens(screens: TimeWindow[]): void {
+        setFinding(false);
+        const pieces = recording ? screenPieces(clip, screens, recording) : [];
+        if (pieces.length < 2) return showToast('No change of screen was found in this clip.');
+        change((before) => withPieces(before, clip, pieces));
+        playback.show(pieces[0]?.startMs ?? clip.startMs);
+        showToast(`Split into ${pieces.length} clips`, {
+            label: 'Undo',
+            run: () => change(() => picks),
+        });
+    }
+
     return (
         <>
             <Tool label="Split here" icon="cut-outline" onPress={splitHere} />
             <Tool label="Add clip" icon="add-circle-outline" onPress={addClip} />
+            {recording && take.hasAudio && (
+                <Tool
+                    label="Split into clips"
+                    icon="sparkles-outline"
+                    onPress={() => setFinding(true)}
+                />
+            )}
+            {recording && finding && (
+                <FindingCuts
+                    recording={recording}
+                    onFound={splitAtScreens}
+                    cancel={() => setFinding(false)}
+                />
+            )}
         </>
     );
+}
+
+interface FindingProps {
+    recording: Recording;
+    onFound: (screens: TimeWindow[]) => void;
+    cancel: () => void;
+}
+
+function FindingCuts({ recording, onFound, cancel }: FindingProps): ReactNode {
+    const { suggestions, progress, done } = useSuggestions(recording);
+    const loudness = useLoudness(recording);
+    const ready = done && !loudness.isPending;
+    const finish = useEffectEvent(() =>
+        onFound(clipBoundaries(suggestions, loudness.data ?? null, recording.durationMs)),
+    );
+    useEffect(() => void (ready && finish()), [ready]);
+    return <WorkDialog title="Finding steps" progress={progress} cancel={cancel} />;
 }
