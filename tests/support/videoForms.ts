@@ -66,8 +66,10 @@ export function narratedScreensVideo() {
         box('40:120:280:200', 'gray', 'lt(t,3)'),
         box('90:560:180:64', '0x2B7CEA', 'lt(t,3)'),
         box('90:560:180:64', '0x123A78', 'between(t,2.7,2.99)'),
-        box('0:80:360:400', 'darkgreen', 'between(t,3,5.99)'),
-        box('0:360:360:440', 'maroon', 'gte(t,6)'),
+        box('0:0:360:800', 'darkgreen', 'between(t,3,5.99)'),
+        box('40:100:120:600', 'white', 'between(t,3,5.99)'),
+        box('0:0:360:800', 'khaki', 'gte(t,6)'),
+        box('200:300:120:160', 'maroon', 'gte(t,6)'),
     ];
     const voice = "aevalsrc='0.5*sin(2*PI*440*t)*not(between(t,3.4,4)+between(t,5.2,5.8))':d=9";
     return generatedFile(
