@@ -18,33 +18,36 @@ export const placedAt = ({ x, y, width, height }: Rect): ViewStyle => ({
     height,
 });
 
+const coverLook = (color: string): ViewStyle => ({ pointerEvents: 'none', backgroundColor: color });
+
+interface CoversProps {
+    annotations: readonly Annotation[];
+    /** Where the whole, uncropped video lies in the parent. */
+    video: Rect;
+}
+
+export function Covers({ annotations, video }: CoversProps): ReactNode {
+    return annotations.filter(isCover).map((cover) => {
+        const box = toRect(cover, video);
+        const rect = pixelsTouched(
+            grown({ ...box, x: video.x + box.x, y: video.y + box.y }, MARGIN),
+        );
+        return (
+            <View key={cover.id} testID="cover" style={[placedAt(rect), coverLook(cover.color)]} />
+        );
+    });
+}
+
 interface Props {
-    step: Size & { readonly annotations: readonly Annotation[] };
+    step: Size & Pick<CoversProps, 'annotations'>;
 }
 
 /** Lays a clip's redactions over a video that fills the same parent, uncropped and contained. */
 export function ClipCovers({ step }: Props): ReactNode {
-    const covers = step.annotations.filter(isCover);
-    if (covers.length === 0) return null;
-    const untouchable = { pointerEvents: 'none' } as const;
-    const everything = [StyleSheet.absoluteFill, untouchable, { backgroundColor: COVER_COLOR }];
+    if (!step.annotations.some(isCover)) return null;
     return (
-        <Measured placeholder={<View style={everything} />}>
-            {(room) => {
-                const video = centeredIn(step, room);
-                return covers.map((cover) => {
-                    const box = toRect(cover, video);
-                    const rect = grown({ ...box, x: video.x + box.x, y: video.y + box.y }, MARGIN);
-                    const look = { ...untouchable, backgroundColor: cover.color };
-                    return (
-                        <View
-                            key={cover.id}
-                            testID="cover"
-                            style={[placedAt(pixelsTouched(rect)), look]}
-                        />
-                    );
-                });
-            }}
+        <Measured placeholder={<View style={[StyleSheet.absoluteFill, coverLook(COVER_COLOR)]} />}>
+            {(room) => <Covers annotations={step.annotations} video={centeredIn(step, room)} />}
         </Measured>
     );
 }

@@ -57,12 +57,11 @@ export interface Packing {
 
 export const ROOMY: Packing = { scale: 1, widths: [290, 180], mayHide: 0.2, atEnd: false };
 
-/** Tried in turn. The last two let the rows of a form, which touch each other, all have bubbles. */
+/** Tried in turn. The last lets the rows of a form, which touch each other, all have bubbles. */
 export const PACKINGS: readonly Packing[] = [
     ROOMY,
     { scale: 0.85, widths: [340, 210], mayHide: 0.2, atEnd: false },
-    { scale: 1, widths: [190], mayHide: 0.55, atEnd: true },
-    { scale: 0.85, widths: [215], mayHide: 0.55, atEnd: true },
+    { scale: 0.85, widths: [225], mayHide: 0.55, atEnd: true },
 ];
 
 export interface Surroundings {
@@ -87,6 +86,8 @@ const SIDES_TO_TRY: Record<TooltipPlacement, readonly TooltipPlacement[]> = {
 const STEPS_AWAY = [0, 16, 32, 52, 76, 104, 140];
 // A bubble beside its area may be narrow, but not a tower of single words.
 const MOST_HEIGHT_PER_WIDTH = 1.3;
+// An area this many times as high as its bubble can hold it. In a row it would hide the label.
+const SPACIOUS = 2.5;
 
 const leaderOf = ({ root, target }: Spot): Rect => joined(around(root, 0), around(target, 0));
 
@@ -167,7 +168,8 @@ function* candidates(
     };
     for (const side of sides) {
         for (const bubble of beside(...edges[side], 0)) {
-            if (encloses(area, bubble.rect)) yield bubble;
+            const isSpacious = area.height > SPACIOUS * bubble.rect.height;
+            if (isSpacious && encloses(area, bubble.rect)) yield bubble;
         }
     }
 }
@@ -192,7 +194,8 @@ export function placeBubble(
             leaders.some((other) => overlaps(rect, other)) ||
             areas.some((area) => hiddenShare(area, rect) > packing.mayHide) ||
             // A line across another area would seem to point at that one.
-            (bubble.distant && areas.some((area) => overlaps(leader, area) && !encloses(area, box)));
+            (bubble.distant &&
+                areas.some((area) => overlaps(leader, area) && !encloses(area, box)));
         if (isBlocked) continue;
         if (!labels.some((label) => overlaps(rect, label))) return bubble;
         overLabel ??= bubble;

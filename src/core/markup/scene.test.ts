@@ -47,7 +47,9 @@ describe('bubbles', () => {
         const rows = [0, 1, 2, 3, 4].map((row) =>
             tip([0.03, 0.2 + row * 0.07, 0.94, 0.07], 'Fill in this field first'),
         );
-        expect(layOut(rows).crowded).toBe(false);
+        const { crowded, tooltips } = layOut(rows);
+        expect(crowded).toBe(false);
+        expect(tooltips.some(({ bubble, box }) => overlaps(bubble.rect, box))).toBe(false);
     });
 
     it('are whole, apart and pointing at their areas, or else are markers with notes', () => {

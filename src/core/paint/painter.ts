@@ -29,9 +29,13 @@ const LINEAR = 1;
 const ofKind = (items: readonly Placed[], kind: 'redact' | 'spotlight'): Placed[] =>
     items.filter(({ annotation }) => annotation.kind === kind);
 
-function drawImage(brush: Brush, image: SkImage, rect: Rect): void {
-    const whole = { x: 0, y: 0, width: image.width(), height: image.height() };
-    brush.canvas.drawImageRectOptions(image, whole, rect, LINEAR, LINEAR, brush.fill(WHITE));
+// `drawImageRect` would be shorter, but it turns mipmaps off, and small text then breaks up.
+function drawImage(brush: Brush, { image, rect }: Backdrop): void {
+    brush.apart(() => {
+        brush.canvas.translate(rect.x, rect.y);
+        brush.canvas.scale(rect.width / image.width(), rect.height / image.height());
+        brush.canvas.drawImageOptions(image, 0, 0, LINEAR, LINEAR, brush.fill(WHITE));
+    });
 }
 
 function drawCovers(brush: Brush, items: readonly Placed[]): void {
@@ -86,7 +90,7 @@ function drawPicture(
     brush.apart(() => {
         brush.canvas.clipRect(scene.view, CLIP.inside, false);
         brush.canvas.drawRect(scene.view, brush.fill(WHITE));
-        drawImage(brush, backdrop.image, backdrop.rect);
+        drawImage(brush, backdrop);
         drawCovers(brush, items);
     });
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { SkiaPictureView } from '../native/skiaViews';
 import { fontData, withSystemFonts } from '../native/systemFonts';
 
 const { JsiSkApi } = require('@shopify/react-native-skia/lib/commonjs/skia/web');
@@ -11,6 +12,6 @@ module.exports = {
     Skia,
     loadData: async (path, factory) => factory(fontData(Skia, path)),
     Canvas: View,
-    SkiaPictureView: View,
+    SkiaPictureView,
     Picture: () => null,
 };
