@@ -196,6 +196,9 @@ test('suggestions join the author’s own mark, and bring their tap area as a re
     await highlights.tap();
     await expect(page.getByTestId('tap-highlight')).toBeHidden();
     await highlights.tap();
+    await button(page, 'Clear all').tap();
+    await expect(button(page, 'Add 0 steps')).toBeDisabled();
+    await button(page, 'Undo').tap();
     await button(page, 'Add 3 steps').tap();
 
     await expect(page).toHaveURL(/annotate$/);

@@ -6,7 +6,14 @@ import { PillButton } from '@/components/ui/PillButton';
 import { Stage } from '@/components/ui/Stage';
 import { Words } from '@/components/ui/Words';
 import type { Recording } from '@/core/guide/model';
-import { inTimeOrder, isClip, unmarked, without, withSuggestions } from '@/core/guide/picks';
+import {
+    inTimeOrder,
+    isClip,
+    NO_PICKS,
+    unmarked,
+    without,
+    withSuggestions,
+} from '@/core/guide/picks';
 import { counted } from '@/core/text';
 import { useCurrentPick } from '@/hooks/useCurrentPick';
 import { usePicks } from '@/hooks/useCutting';
@@ -17,7 +24,7 @@ import { markShownFrame } from '../take/marking';
 import { PickTray } from '../take/PickTray';
 import { RoomNote } from '../take/RoomNote';
 import { TakeLayout } from '../take/TakeLayout';
-import { TakePreview } from '../take/TakePreview';
+import { TakePreview, Tool } from '../take/TakePreview';
 import { switchTo } from '../take/takeRoutes';
 import type { OpenTake } from '../take/TakeStage';
 import { WorkDialog } from '../take/WorkDialog';
@@ -57,7 +64,20 @@ export function FramePicker({ open, at }: { open: OpenTake; at?: number }): Reac
         <TakePreview
             open={open}
             leftTools={mark && <MarkNudges {...{ open, mark, suggestions, change }} />}
-            rightTools={anyTaps && <HighlightsSwitch />}
+            rightTools={
+                <>
+                    {anyTaps && <HighlightsSwitch />}
+                    {ordered.length > 1 && (
+                        <Tool
+                            label="Clear all"
+                            icon="trash-outline"
+                            onPress={() =>
+                                change(() => NO_PICKS, `Cleared ${ordered.length} picks`)
+                            }
+                        />
+                    )}
+                </>
+            }
             overlay={mark?.tapArea && <TapHighlight area={mark.tapArea} />}
         />
     );

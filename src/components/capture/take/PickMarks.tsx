@@ -18,8 +18,8 @@ export function PickMarks({ picks, view }: { picks: Picks; view: TimeView }): Re
             ))}
             {picks.frames.map(({ timeMs }) => (
                 <AtTime key={timeMs} view={view} timeMs={timeMs}>
-                    <View style={tw`-mt-2.5 h-2.5 w-2.5 rounded-full bg-amber-400`} />
-                    <View style={tw`w-0.5 flex-1 bg-amber-500`} />
+                    <View style={tw`-mt-2 h-2 w-2 rounded-full bg-amber-400`} />
+                    <View style={tw`h-3 w-0.5 bg-amber-500`} />
                 </AtTime>
             ))}
         </>

@@ -13,7 +13,7 @@ import { clipBoundaries } from '@/core/suggest/clipBoundaries';
 import type { ChangePicks } from '@/hooks/useCutting';
 import { useLoudness } from '@/hooks/useLoudness';
 import { useSuggestions } from '@/hooks/useSuggestions';
-import { hideToast, showToast } from '@/stores/prompts';
+import { showToast } from '@/stores/prompts';
 import { Tool } from '../take/TakePreview';
 import type { OpenTake } from '../take/TakeStage';
 import { WorkDialog } from '../take/WorkDialog';
@@ -31,9 +31,6 @@ export function ClipTools({ open, picks, clip, change, select }: Props): ReactNo
     const { playback } = open;
     const { take, recording } = open.cutting;
     const [finding, setFinding] = useState(false);
-
-    // Undo means nothing once the screen has gone.
-    useEffect(() => hideToast, []);
 
     function splitHere(): void {
         playback.pause();
@@ -58,12 +55,8 @@ export function ClipTools({ open, picks, clip, change, select }: Props): ReactNo
         setFinding(false);
         const pieces = recording ? screenPieces(clip, screens, recording) : [];
         if (pieces.length < 2) return showToast('No change of screen was found in this clip.');
-        change((before) => withPieces(before, clip, pieces));
+        change((before) => withPieces(before, clip, pieces), `Split into ${pieces.length} clips`);
         playback.show(pieces[0]?.startMs ?? clip.startMs);
-        showToast(`Split into ${pieces.length} clips`, {
-            label: 'Undo',
-            run: () => change(() => picks),
-        });
     }
 
     return (
