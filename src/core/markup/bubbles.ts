@@ -190,7 +190,8 @@ export function placeBubble(
         const { rect } = bubble;
         const leader = leaderOf(bubble);
         const isBlocked =
-            taken.some((other) => overlaps(rect, other) || overlaps(leader, other)) ||
+            taken.some((other) => overlaps(rect, other)) ||
+            bubbles.some((other) => overlaps(leader, other.rect)) ||
             leaders.some((other) => overlaps(rect, other)) ||
             areas.some((area) => hiddenShare(area, rect) > packing.mayHide) ||
             // A line across another area would seem to point at that one.
