@@ -36,7 +36,9 @@ export function clipBoundaries(
         clips.push({ startMs, endMs });
         startMs = endMs;
     }
-    return finishMs - startMs >= SHORTEST_CLIP_MS ? [...clips, { startMs, endMs: finishMs }] : clips;
+    return finishMs - startMs >= SHORTEST_CLIP_MS
+        ? [...clips, { startMs, endMs: finishMs }]
+        : clips;
 }
 
 /** The times at which a cut is at least half a pause away from any speech. */

@@ -35,7 +35,8 @@ export function isControlSized(box: PixelBox, picture: Size): boolean {
 }
 
 export function compare(before: Shades, after: Shades): Change {
-    const matters = (patch: Patch): boolean => !isStatusTick(patch, after) && !isCaret(patch, after);
+    const matters = (patch: Patch): boolean =>
+        !isStatusTick(patch, after) && !isCaret(patch, after);
     const tints = findPatches(before, after, TINT_CONTRAST).filter(matters);
     const bounds = boundsOf(tints);
     const marks = bounds ? findPatches(before, after, MARK_CONTRAST, bounds).filter(matters) : [];
@@ -63,25 +64,40 @@ export class MomentReader {
     private last: Shades | null = null;
     private pointer: PixelBox | null = null;
     private pointerIsMoving = false;
+    private isTyping = false;
     private recentLetters: readonly Patch[] = [];
 
     read(look: Look, picture: Shades): Moment {
         const before = this.last ?? picture;
         const change = compare(before, picture);
         this.last = picture;
+        const fleeting = look.endMs - look.startMs < 100;
+        this.pointerIsMoving ||= fleeting && !this.isTyping;
         const pointer = this.followPointer(change, before, picture);
-        this.pointerIsMoving = pointer !== null && look.endMs - look.startMs < 100;
-        return { ...look, picture, change, pointer, typed: pointer ? null : this.followTyping(change, picture) };
+        this.pointerIsMoving = pointer !== null && fleeting;
+        if (pointer) [this.recentLetters, this.isTyping] = [[], false];
+        return {
+            ...look,
+            picture,
+            change,
+            pointer,
+            typed: pointer ? null : this.followTyping(change, picture),
+        };
     }
 
     /** A move erases one small mark and draws another, and may light up what they lie on. */
-    private followPointer({ marks, sweeping }: Change, before: Shades, after: Shades): PixelBox | null {
-        if (sweeping || marks.length === 0 || marks.length > 5 || after.width < after.height) return null;
+    private followPointer(
+        { marks, sweeping }: Change,
+        before: Shades,
+        after: Shades,
+    ): PixelBox | null {
+        if (sweeping || marks.length === 0 || marks.length > 5 || after.width < after.height)
+            return null;
         if (!marks.every((mark) => heightOf(mark) <= after.height * 0.08)) return null;
         const side = longSideOf(after) * 0.022;
         const isSmall = (mark: Patch): boolean => widthOf(mark) <= side && heightOf(mark) <= side;
         const known = this.pointer;
-        const left = known && marks.find((mark) => touches(mark, known, 0));
+        const left = known && marks.find((mark) => touches(mark, known, 2));
         const others = marks.filter((mark) => mark !== left);
         const small = others.filter(isSmall);
         const gain = (mark: Patch): number => contrastIn(after, mark) - contrastIn(before, mark);
@@ -91,21 +107,32 @@ export class MomentReader {
         if (left && others.length === 0) place = this.pointerIsMoving ? left : null;
         else if (left && small.length > 0) place = best(small);
         else if (left && (this.pointerIsMoving || gain(left) < 0)) place = best(others);
-        else if (marks.length > 1 && small.some((mark) => gain(mark) < -30)) place = best([...marks]);
+        else if (marks.length > 1 && small.some((mark) => gain(mark) < -30))
+            place = best([...marks]);
         this.pointer = place ?? known;
         return place;
     }
 
-    private followTyping({ marks }: Change, picture: Shades): PixelBox | null {
+    private followTyping({ marks, tints, sweeping }: Change, picture: Shades): PixelBox | null {
         if (marks.length === 0) return null;
-        const letters = marks.filter((mark) => heightOf(mark) <= longSideOf(picture) * 0.036);
-        const earlier = this.recentLetters;
-        const typed = letters.find((mark) => earlier.some((last) => continues(last, mark)));
+        // A touch mark is the size of a letter, but lies in a pressed control.
+        const isPressed = (mark: Patch): boolean =>
+            tints.some((tint) => touches(tint, mark, 0) && heightOf(tint) > heightOf(mark) * 1.9);
+        const letters = marks.filter(
+            (mark) => heightOf(mark) <= longSideOf(picture) * 0.056 && !isPressed(mark),
+        );
+        const alone = !sweeping && marks.length <= 3;
+        // Search results change along with the text, but only once typing is under way.
+        const earlier = alone || this.isTyping ? this.recentLetters : [];
+        const typed = letters.find(
+            (mark) =>
+                (alone || widthOf(mark) < heightOf(mark) * 3) &&
+                earlier.some((last) => continues(last, mark)),
+        );
         // A key lights up between two letters, so the line is remembered until the screen moves on.
-        const movedOn = marks.some((mark) => !isControlSized(mark, picture));
         if (typed) this.recentLetters = [typed];
-        else if (movedOn) this.recentLetters = letters.length <= 6 ? letters : [];
-        else this.recentLetters = [...letters, ...earlier].slice(0, 4);
+        else this.recentLetters = alone ? [...letters, ...earlier].slice(0, 4) : [];
+        this.isTyping = typed !== undefined;
         return typed ?? null;
     }
 }
@@ -114,10 +141,15 @@ export class MomentReader {
 function continues(last: Patch, next: Patch): boolean {
     const size = Math.max(heightOf(last), heightOf(next), 4);
     const shared = Math.min(last.bottom, next.bottom) - Math.max(last.top, next.top);
-    if (shared < Math.min(heightOf(last), heightOf(next)) * 0.6 || widthOf(next) > size * 6) return false;
+    if (shared < Math.min(heightOf(last), heightOf(next)) * 0.6 || widthOf(next) > size * 6)
+        return false;
     const replacedHint = widthOf(last) > size * 3 && next.left <= last.left + size * 3;
     const advances = next.right > last.right + 1 || next.left > last.left + 1;
-    return next.left >= last.left - 1 && next.left <= last.right + size * 2 && (advances || replacedHint);
+    return (
+        next.left >= last.left - 1 &&
+        next.left <= last.right + size * 2 &&
+        (advances || replacedHint)
+    );
 }
 
 function contrastIn({ width, values }: Shades, box: PixelBox): number {

@@ -32,9 +32,11 @@ export async function* findRests(moments: AsyncIterable<Moment>): AsyncGenerator
         if (!first || !last) return;
         const seenMs = last.endMs - first.startMs;
         const unseenMs =
-            first.startMs - (approach[approach.length - 1]?.endMs ?? first.startMs) +
+            first.startMs -
+            (approach[approach.length - 1]?.endMs ?? first.startMs) +
             ((next?.startMs ?? last.endMs) - last.endMs);
-        const rested = seenMs >= SHORTEST_SEEN_STILL_MS && seenMs + unseenMs / 2 >= SHORTEST_REST_MS;
+        const rested =
+            seenMs >= SHORTEST_SEEN_STILL_MS && seenMs + unseenMs / 2 >= SHORTEST_REST_MS;
         if (rested && !isLoading(last.picture, loops)) {
             const window = { startMs: first.startMs, endMs: last.endMs };
             yield { ...window, moments: still, approach: [...approach, first], loops };
@@ -50,7 +52,7 @@ export async function* findRests(moments: AsyncIterable<Moment>): AsyncGenerator
         const looping = sweeping ? [] : tints.filter((tint) => isLooping(tint, around, index));
         const drawn = marks.filter((mark) => !looping.some((loop) => touches(loop, mark, 0)));
         if (sweeping || moment.typed || (drawn.length > 0 && !moment.pointer)) yield* close(moment);
-        else if (!moment.pointer) looping.forEach((loop) => keep(loops, loop));
+        else if (!moment.pointer && marks.length > 0) looping.forEach((loop) => keep(loops, loop));
         keep(still, moment);
     }
     yield* close(null);
@@ -84,10 +86,18 @@ function isLooping(place: PixelBox, around: readonly Moment[], index: number): b
             const between = around[direction > 0 ? at - 1 : at];
             const paused = between !== undefined && between.endMs - between.startMs > LOOP_PAUSE_MS;
             if (paused || moment?.typed) return { timeMs, wholeScreen: false };
-            if (!moment || moment.change.sweeping) return { timeMs, wholeScreen: Math.abs(at - last) === 1 || Math.abs(around[at - direction]!.startMs - around[last]!.startMs) < LOOP_PAUSE_MS };
+            if (!moment || moment.change.sweeping)
+                return {
+                    timeMs,
+                    wholeScreen:
+                        Math.abs(at - last) === 1 ||
+                        Math.abs(around[at - direction]!.startMs - around[last]!.startMs) <
+                            LOOP_PAUSE_MS,
+                };
             const next = boundsOf(moment.change.tints.filter((tint) => touches(tint, box, margin)));
             if (next) [box, last] = [next, at];
-            else if (Math.abs(moment.startMs - around[last]!.startMs) > LOOP_PAUSE_MS) return { timeMs, wholeScreen: false };
+            else if (Math.abs(moment.startMs - around[last]!.startMs) > LOOP_PAUSE_MS)
+                return { timeMs, wholeScreen: false };
         }
     };
     const [back, forth] = [follow(-1), follow(1)];
@@ -98,7 +108,9 @@ function isLooping(place: PixelBox, around: readonly Moment[], index: number): b
 function isLoading(picture: Shades, loops: readonly PixelBox[]): boolean {
     const { width, height, values } = picture;
     const centred = loops.filter(
-        (loop) => Math.abs((loop.left + loop.right) / 2 - width / 2) < width * 0.08 && shareOf(loop, picture) < 0.03,
+        (loop) =>
+            Math.abs((loop.left + loop.right) / 2 - width / 2) < width * 0.08 &&
+            shareOf(loop, picture) < 0.03,
     );
     const spinner = boundsOf(centred);
     const spins =
@@ -108,7 +120,7 @@ function isLoading(picture: Shades, loops: readonly PixelBox[]): boolean {
     let edges = 0;
     for (let y = Math.round(height * 0.16); y < height * 0.93; y += 2) {
         for (let at = y * width + 1, end = at + width - 1; at < end; at++) {
-            if (Math.abs(values[at]! - values[at - 1]!) > 12) edges++;
+            if (Math.abs(values[at]! - values[at - 2 * width - 1]!) > 12) edges++;
         }
     }
     const detail = edges / (width * height * 0.385);

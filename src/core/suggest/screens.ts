@@ -23,6 +23,9 @@ interface Draft {
     readonly focus: PixelBox | 'keyboard' | null;
 }
 
+/** Coming back to a screen after this long is a step of its own. */
+const DETOUR_MS = 1500;
+
 /** Joins rests that show the same screen, and drops those in the middle of typing. */
 export async function* findScreens(rests: AsyncIterable<Rest>): AsyncGenerator<Screen> {
     // The draft before the current one waits, in case the current one proves to be half-typed.
@@ -30,7 +33,14 @@ export async function* findScreens(rests: AsyncIterable<Rest>): AsyncGenerator<S
     let current: Draft | null = null;
     for await (const rest of rests) {
         const typed = rest.approach.find((moment) => moment.typed)?.typed ?? null;
-        const fresh: Draft = { startMs: rest.startMs, shown: clearest(rest, typed !== null), rest, typed, tap: null, focus: null };
+        const fresh: Draft = {
+            startMs: rest.startMs,
+            shown: clearest(rest),
+            rest,
+            typed,
+            tap: null,
+            focus: null,
+        };
         if (!current) {
             current = fresh;
             continue;
@@ -45,7 +55,7 @@ export async function* findScreens(rests: AsyncIterable<Rest>): AsyncGenerator<S
 
         if (typed && (resumesTyping(rest) || isFocusOn(current, typed, picture))) {
             current = { ...fresh, focus: current.focus };
-        } else if (!place && !change.sweeping) {
+        } else if (!place && !change.sweeping && rest.startMs - current.rest.endMs < DETOUR_MS) {
             current = { ...current, rest };
         } else if (current.typed && keyboard && !typed) {
             current = { ...current, rest, shown: fresh.shown, typed: null };
@@ -54,7 +64,7 @@ export async function* findScreens(rests: AsyncIterable<Rest>): AsyncGenerator<S
         } else {
             if (waiting) yield finished(waiting);
             waiting = { ...current, tap: findTap(current.rest, current.shown.picture, rest) };
-            const small = marks.every((mark) => isControlSized(mark, picture)) && marks.length <= 4;
+            const small = place !== null && isControlSized(place, picture);
             current = { ...fresh, focus: keyboard ? 'keyboard' : small ? place : null };
         }
     }
@@ -101,10 +111,11 @@ function isToast(place: PixelBox, { width, height }: Shades): boolean {
     return atEdge && isBanner && heightOf(place) < height * 0.15;
 }
 
-/** The frame in the middle of the rest, which is clear of the touches at both of its ends. */
-function clearest({ moments, startMs, endMs }: Rest, typed: boolean): Moment {
-    const aimMs = startMs + (endMs - startMs) * (typed ? 0.6 : 0.4);
+/** A frame soon after the screen has settled, before the pointer or a finger comes to leave it. */
+function clearest({ moments, startMs, endMs }: Rest): Moment {
+    const aimMs = startMs + Math.min((endMs - startMs) * 0.4, 900);
     const away = (moment: Moment): number =>
-        Math.max(moment.startMs - aimMs, aimMs - moment.endMs, 0) - Math.min(moment.endMs - moment.startMs, 500);
+        Math.max(moment.startMs - aimMs, aimMs - moment.endMs, 0) -
+        Math.min(moment.endMs - moment.startMs, 600);
     return moments.reduce((best, moment) => (away(moment) < away(best) ? moment : best));
 }

@@ -1,5 +1,13 @@
 import { fitInShades } from '../markup/fit/fitControl';
-import { areaOf, grown, heightOf, sharedArea, widthOf, type PixelBox, type Shades } from '../shades';
+import {
+    areaOf,
+    grown,
+    heightOf,
+    sharedArea,
+    widthOf,
+    type PixelBox,
+    type Shades,
+} from '../shades';
 import { boundsOf, touches, type Patch } from './difference';
 import { compare, isControlSized, longSideOf, type Moment } from './moments';
 import type { Rest } from './rests';
@@ -9,8 +17,12 @@ const PRESS_MS = 700;
 
 /** The control that was used to get from `rest` to `next`, or null when nothing shows which. */
 export function findTap(rest: Rest, clean: Shades, next: Rest): PixelBox | null {
-    if (hasScrolled(rest.moments[rest.moments.length - 1]!.picture, next.moments[0]!.picture)) return null;
-    const sign = pointerStop(rest, next) ?? pressMark(rest, next) ?? localChange(rest, next);
+    if (hasScrolled(rest.moments[rest.moments.length - 1]!.picture, next.moments[0]!.picture))
+        return null;
+    const hasPointer = rest.moments.some(({ pointer }) => pointer);
+    const sign = hasPointer
+        ? pointerStop(rest, next)
+        : (pressMark(rest, next) ?? localChange(rest, next));
     return sign && fitted(clean, sign);
 }
 
@@ -19,7 +31,8 @@ function pointerStop(rest: Rest, next: Rest): PixelBox | null {
     const last = moves[moves.length - 1];
     if (!last) return null;
     // A pointer that was last seen on its way says little about where it ended up.
-    const stopped = last.endMs - last.startMs >= 60 || last !== rest.moments[rest.moments.length - 1];
+    const stopped =
+        last.endMs - last.startMs >= 60 || last !== rest.moments[rest.moments.length - 1];
     if (!stopped || !last.pointer) return null;
     const { left, top } = last.pointer;
     const isBare = heightOf(last.pointer) * 1.2 >= widthOf(last.pointer);
@@ -31,7 +44,9 @@ export function pressMark(rest: Rest, next: Rest): PixelBox | null {
     const late = rest.moments.slice(1).filter(({ startMs }) => startMs > rest.endMs - PRESS_MS);
     const onward = next.approach.findIndex(({ change }) => change.sweeping);
     const leaving = next.approach.slice(0, onward < 0 ? -1 : onward).slice(0, 2);
-    const places = [...leaving, ...late.reverse()].map((moment) => onePlace(moment.change.tints, moment, rest));
+    const places = [...leaving, ...late.reverse()].map((moment) =>
+        onePlace(moment.change.tints, moment, rest),
+    );
     return places.find((place) => place !== null) ?? null;
 }
 
@@ -43,11 +58,21 @@ function localChange(rest: Rest, next: Rest): PixelBox | null {
     return place && (typed || widthOf(place) < heightOf(place) * 3) ? place : null;
 }
 
-function onePlace(patches: readonly Patch[], { picture }: Moment, { loops }: Rest): PixelBox | null {
+function onePlace(
+    patches: readonly Patch[],
+    { picture }: Moment,
+    { loops }: Rest,
+): PixelBox | null {
     const strongest = Math.max(0, ...patches.map(({ count }) => count));
     const margin = longSideOf(picture) * 0.03;
-    const solid = patches.filter(({ count }) => count >= Math.max(8, strongest / 12));
-    const steady = solid.filter((patch) => loops.filter((loop) => touches(loop, patch, margin)).length < 2);
+    // Compression noise and focus rings are thin or sparse; a press is a filled shape.
+    const solid = patches.filter(
+        (patch) =>
+            patch.count >= Math.max(16, strongest / 12, areaOf(patch) * 0.3) && heightOf(patch) > 4,
+    );
+    const steady = solid.filter(
+        (patch) => loops.filter((loop) => touches(loop, patch, margin)).length < 2,
+    );
     const place = boundsOf(steady);
     return place && isControlSized(place, picture) && heightOf(place) > 3 ? place : null;
 }
@@ -56,7 +81,12 @@ function fitted(clean: Shades, sign: PixelBox): PixelBox {
     const x = (sign.left + sign.right) >> 1;
     const y = (sign.top + sign.bottom) >> 1;
     const control = fitInShades(clean, x, y, 'control');
-    if (control && sharedArea(control, sign) >= areaOf(sign) * 0.7 && isControlSized(control, clean)) return control;
+    if (
+        control &&
+        sharedArea(control, sign) >= areaOf(sign) * 0.7 &&
+        isControlSized(control, clean)
+    )
+        return control;
     const least = longSideOf(clean) * 0.035;
     const margin = (side: number): number => Math.max(0, Math.round((least - side) / 2));
     return grown(sign, margin(widthOf(sign)), margin(heightOf(sign)), clean);
@@ -78,7 +108,8 @@ function hasScrolled(before: Shades, after: Shades): boolean {
     };
     const unshifted = mismatch(0);
     for (let shift = 4; shift < a.length * 0.55; shift++) {
-        if (Math.min(mismatch(shift), mismatch(-shift)) < Math.min(0.065, unshifted / 3)) return true;
+        if (Math.min(mismatch(shift), mismatch(-shift)) < Math.min(0.065, unshifted / 3))
+            return true;
     }
     return false;
 }
@@ -87,7 +118,8 @@ function rowDetail({ width, height, values }: Shades): Uint32Array {
     const detail = new Uint32Array(height);
     for (let y = 0; y < height; y++) {
         let sum = 0;
-        for (let at = y * width + 1, end = at + width - 1; at < end; at++) sum += Math.abs(values[at]! - values[at - 1]!);
+        for (let at = y * width + 1, end = at + width - 1; at < end; at++)
+            sum += Math.abs(values[at]! - values[at - 1]!);
         detail[y] = sum;
     }
     return detail;
