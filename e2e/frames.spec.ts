@@ -227,6 +227,33 @@ test('a narrated take is split into clips in the pauses nearest its changes of s
     expect(Math.abs(cuts[2] - 5500)).toBeLessThan(300);
 });
 
+test('a covered step gets its new clip only once Annotate has saved it', async ({ page }) => {
+    const take = await importedTake(page, numberedVideo());
+    const [step] = await addSteps(page, take, [], [clip(0, 1000)]);
+    const cover = { id: 'c', kind: 'redact', color: '#111111', strokeWidth: 4, order: 0 };
+    const annotations = [{ ...cover, x: 0.1, y: 0.5, w: 0.5, h: 0.1 }];
+    await appCall(page, 'saveMarkup', step.id, { annotations, crop: null, caption: '' });
+
+    await openRoute(page, `/take/${take.id}/trim?replace=${step.id}`);
+    await tapTimeline(page, 0.5);
+    await button(page, 'Start here').tap();
+    await field(page, 'Caption').fill('Pay');
+    await button(page, 'Save').tap();
+    await expect(page).toHaveURL(/annotate$/);
+    await expect(slider(page, 'Position')).toBeHidden();
+    expect(await numberedSteps(page, take.guideId)).toEqual(['video 0']);
+
+    await button(page, 'Save').tap();
+    await expect(page).not.toHaveURL(/annotate/);
+    expect(await numberedSteps(page, take.guideId)).toEqual(['video 60']);
+    expect(await appCall(page, 'getMarkedStep', step.id)).toMatchObject({
+        trimStartMs: 2000,
+        trimEndMs: 4000,
+        caption: 'Pay',
+        annotations,
+    });
+});
+
 test('a take whose file is gone, or that is deleted, says so', async ({ page }) => {
     const take = await importedTake(page, numberedVideo());
     await page.evaluate((path) => window.appExport('files').remove(path), take.localUri);
