@@ -1,3 +1,4 @@
+import { Paths } from 'expo-file-system';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import * as native from 'react-native-nitro-screen-recorder';
 import type { MediaPath } from '@/core/guide/model';
@@ -49,9 +50,7 @@ function captureOf(hasMicrophone: boolean, events: CaptureEvents): Capture {
     let began = false;
 
     const reportEnd = (): void =>
-        void files
-            .freeBytes()
-            .then((free) => events.ended(free < NEARLY_FULL_BYTES ? 'storage' : 'system'));
+        events.ended(Paths.availableDiskSpace < NEARLY_FULL_BYTES ? 'storage' : 'system');
 
     // On iOS, events also come from AirPlay and are missed while suspended, so the state decides.
     function poll(): void {

@@ -69,9 +69,8 @@ beforeEach(async () => {
     stopTakes = startTakes();
 });
 
-afterEach(async () => {
+afterEach(() => {
     stopTakes();
-    await recoverTakes();
     jest.useRealTimers();
 });
 
