@@ -7,8 +7,8 @@ import { contentOf, textShaper, wrap } from './lettering';
 import { blame, type Run } from './run';
 import { wait } from './wait';
 
-// Sharp on a 4K screen for an upright picture, and on a full HD one for a wide picture.
-const PICTURE_LONG_SIDE = 1800;
+// Nearly any screen keeps its own pixels: scaling one down takes longer than all the rest.
+const PICTURE_LONG_SIDE = 2880;
 const LAYOUT_SHARE = 0.05;
 
 async function pagesOf({ job, steps, signal, report }: Run): Promise<Page[]> {
