@@ -63,18 +63,23 @@ async function* decode(
         { stdio: ['ignore', 'pipe', 'inherit'] },
     );
     const frameBytes = size.width * size.height * 4;
-    let pending = Buffer.alloc(0);
+    let chunks: Buffer[] = [];
+    let waiting = 0;
     let frame = 0;
     let asked = 0;
     try {
         for await (const chunk of ffmpeg.stdout) {
-            pending = Buffer.concat([pending, chunk as Buffer]);
+            chunks.push(chunk as Buffer);
+            waiting += (chunk as Buffer).length;
+            if (waiting < frameBytes) continue;
+            let pending = Buffer.concat(chunks);
             for (; pending.length >= frameBytes; pending = pending.subarray(frameBytes)) {
                 const replacedMs = packets[++frame]?.timeMs ?? Infinity;
                 for (; (timesMs[asked] ?? Infinity) < replacedMs; asked++) {
                     yield { ...size, rgba: pending.subarray(0, frameBytes) };
                 }
             }
+            [chunks, waiting] = [[pending], pending.length];
         }
     } finally {
         ffmpeg.kill();

@@ -23,11 +23,6 @@ const CLOSEST_SPACING_MS = 120;
 
 interface Frame extends Look, Packet {}
 
-/** The most frames that a take may cost. */
-export function frameBudget(packets: readonly Packet[], range: TimeWindow): number {
-    return budgetOf(changedFrames(packets, range), range).count;
-}
-
 /** Chooses the frames to decode, in rising time, from the packets alone. */
 export function planLooks(packets: readonly Packet[], range: TimeWindow): Look[] {
     const frames = changedFrames(packets, range);

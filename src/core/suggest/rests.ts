@@ -82,7 +82,7 @@ function isLooping(place: PixelBox, around: readonly Moment[], index: number): b
         let last = index;
         for (let at = index + direction; ; at += direction) {
             const moment = around[at];
-            const timeMs = around[direction > 0 ? last : Math.max(0, last - 1)]!.startMs;
+            const timeMs = direction > 0 ? around[last]!.startMs : (around[last - 1]?.endMs ?? 0);
             const between = around[direction > 0 ? at - 1 : at];
             const paused = between !== undefined && between.endMs - between.startMs > LOOP_PAUSE_MS;
             if (paused || moment?.typed) return { timeMs, wholeScreen: false };

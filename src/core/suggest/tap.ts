@@ -31,8 +31,8 @@ function pointerStop(rest: Rest, next: Rest): PixelBox | null {
     const last = moves[moves.length - 1];
     if (!last) return null;
     // A pointer that was last seen on its way says little about where it ended up.
-    const stopped =
-        last.endMs - last.startMs >= 60 || last !== rest.moments[rest.moments.length - 1];
+    const after = rest.moments[rest.moments.indexOf(last) + 1];
+    const stopped = last.endMs - last.startMs >= 90 || after?.change.marks.length === 0;
     if (!stopped || !last.pointer) return null;
     const { left, top } = last.pointer;
     const isBare = heightOf(last.pointer) * 1.2 >= widthOf(last.pointer);
@@ -81,12 +81,10 @@ function fitted(clean: Shades, sign: PixelBox): PixelBox {
     const x = (sign.left + sign.right) >> 1;
     const y = (sign.top + sign.bottom) >> 1;
     const control = fitInShades(clean, x, y, 'control');
-    if (
-        control &&
-        sharedArea(control, sign) >= areaOf(sign) * 0.7 &&
-        isControlSized(control, clean)
-    )
-        return control;
+    // Small frames blur neighbours into one, so a box far larger than the sign is not trusted.
+    const widest = Math.max(widthOf(sign) * 3, longSideOf(clean) * 0.1);
+    const isSnug = control && widthOf(control) <= widest && isControlSized(control, clean);
+    if (isSnug && sharedArea(control, sign) >= areaOf(sign) * 0.7) return control;
     const least = longSideOf(clean) * 0.035;
     const margin = (side: number): number => Math.max(0, Math.round((least - side) / 2));
     return grown(sign, margin(widthOf(sign)), margin(heightOf(sign)), clean);
