@@ -37,7 +37,12 @@ const phone = (platform) => ({
     testPathIgnorePatterns: ['/src/core/'],
     moduleNameMapper: {
         ...fakedPackages,
-        '^react-native-reanimated/mock$': 'react-native-reanimated',
+        // Phones get its source, whose callbacks Babel turns into worklets.
+        '^react-native-draggable-flatlist$':
+            '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
+        // Their built files are ES modules, which Jest would refuse to require.
+        '^(react-native-(?:reanimated|worklets))(?:/mock)?$':
+            '<rootDir>/node_modules/$1/src/index.ts',
         ...shared.moduleNameMapper,
     },
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],

@@ -25,7 +25,8 @@ async function connect(authorId: string): Promise<SQLiteDatabase> {
     await closeOpen();
     const db = await openDatabaseAsync(fileOf(authorId));
     try {
-        await db.execAsync('PRAGMA foreign_keys = ON');
+        // Search reads all captions at each key, and they outgrow the default cache of 2 MB.
+        await db.execAsync('PRAGMA foreign_keys = ON; PRAGMA cache_size = -24000');
         await migrate(db);
     } catch (error) {
         await db.closeAsync();
