@@ -10,6 +10,8 @@ export interface Sql {
 
 export interface Database extends Sql {
     transaction<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+    /** Runs set-up while no other process does, since several may start together. */
+    alone(work: () => Promise<void>): Promise<void>;
     close(): Promise<void>;
 }
 
@@ -17,6 +19,6 @@ export async function openDatabase(settings: Settings): Promise<Database> {
     const db = settings.DATABASE_URL
         ? (await import('./postgres')).connectToPostgres(settings.DATABASE_URL)
         : await (await import('./embedded')).openEmbedded(settings);
-    await migrate(db);
+    await db.alone(() => migrate(db));
     return db;
 }

@@ -35,6 +35,7 @@ export async function openEmbedded({ DATA_DIR, BLANK_DATABASE }: Settings): Prom
         // A script that failed after its own BEGIN would block the only connection for good.
         script: (text) => transaction((sql) => sql.script(text)),
         transaction,
+        alone: (work) => work(),
         close: () => client.close().then(unlock),
     };
 }

@@ -42,12 +42,8 @@ const MIGRATIONS = [
     CREATE INDEX ON media (export_id);`,
 ];
 
-/** Any number serves, so long as every process takes the same one. */
-const MIGRATION_LOCK = 4173;
-
 export function migrate(db: Database): Promise<void> {
     return db.transaction(async (sql) => {
-        await sql.query('SELECT pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
         await sql.script('CREATE TABLE IF NOT EXISTS migrations (number int PRIMARY KEY)');
         const applied = await sql.query('SELECT number FROM migrations');
         for (const [number, text] of [...MIGRATIONS.entries()].slice(applied.length)) {

@@ -1,6 +1,9 @@
 import pg from 'pg';
 import type { Database, Sql } from './database';
 
+/** Any number serves, so long as every process takes the same one. */
+const SET_UP_LOCK = 4173;
+
 function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
     return {
         query: async (text, values) => (await client.query(text, values)).rows,
@@ -13,7 +16,7 @@ export function connectToPostgres(connectionString: string): Database {
     // Unheard, a dropped connection would end the process. Its queries fail and the pool replaces it.
     pool.on('error', () => {});
     pool.on('connect', (client) => client.on('error', () => {}));
-    return {
+    const db: Database = {
         ...sqlOn(pool),
         async transaction(work) {
             const client = await pool.connect();
@@ -29,6 +32,12 @@ export function connectToPostgres(connectionString: string): Database {
                 client.release();
             }
         },
+        alone: (work) =>
+            db.transaction(async (sql) => {
+                await sql.query('SELECT pg_advisory_xact_lock($1)', [SET_UP_LOCK]);
+                await work();
+            }),
         close: () => pool.end(),
     };
+    return db;
 }

@@ -25,8 +25,10 @@ function forBoss(sql: Sql): PgBoss.Db {
 export async function openQueue(db: Database, settings: Settings): Promise<RenderQueue> {
     const boss = new PgBoss({ db: forBoss(db), schedule: false });
     boss.on('error', (error) => console.error('The render queue failed:', error));
-    await boss.start();
-    await boss.createQueue(QUEUE);
+    await db.alone(async () => {
+        await boss.start();
+        await boss.createQueue(QUEUE);
+    });
     const expireInSeconds = Math.ceil(settings.RENDER_MINUTES * 60) + 60;
     const workers: string[] = [];
     return {
