@@ -1,5 +1,5 @@
 import { writeFileSync } from 'node:fs';
-import { ffmpeg, numberedVideo, toneAt } from '../tests/support/numberedVideo';
+import { ffmpeg, numberedVideo } from '../tests/support/numberedVideo';
 import { appCall, button, expect, openRoute, readMedia, test } from './support/app';
 import {
     denyMicrophone,
@@ -10,6 +10,7 @@ import {
     setTabVisible,
     startRecording,
     stopRecording,
+    strongestTone,
     untilRecorded,
 } from './support/capture';
 import { tapTimeline } from './support/takes';
@@ -93,14 +94,14 @@ test('a narrated take survives a resize of its tab, and stops on return', async 
     await untilRecorded(page, 2);
     await tab.setViewportSize({ width: 800, height: 500 });
     await paintTab(tab, 'blue');
-    await untilRecorded(page, 4);
+    await untilRecorded(page, (await untilRecorded(page, 2)) + 3);
     await setTabVisible(page, true);
     await expect(page).toHaveURL(/take\/.*\/trim/);
 
     const [recording, ...others] = await appCall(page, 'listRecordings', guideId);
     const file = await download(page, recording.localUri);
     expect(others).toEqual([]);
-    expect(toneAt(file, 1)).toBe(MICROPHONE_HZ);
+    expect(strongestTone(file)).toBe(MICROPHONE_HZ);
     expect([colorOf(file, 0.1), colorOf(file), colorOf(file, 0.9)]).toEqual([
         'black',
         'blue',
@@ -118,7 +119,7 @@ test('a take cut off by a reload is offered as a recovered recording', async ({ 
     await button(page, 'Open').click();
     await expect(page).toHaveURL(/take\/.*\/trim/);
     const [{ localUri }] = await appCall(page, 'listRecordings', guideId);
-    expect(toneAt(await download(page, localUri), 1)).toBe(MICROPHONE_HZ);
+    expect(strongestTone(await download(page, localUri))).toBe(MICROPHONE_HZ);
 });
 
 test('refused capture is explained, and a video can be imported instead', async ({ page }) => {

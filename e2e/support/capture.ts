@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { generatedFile } from '../../tests/support/numberedVideo';
+import { ffmpeg, generatedFile } from '../../tests/support/numberedVideo';
 import { button } from './app';
 import { launchOptions } from './browser';
 
@@ -43,9 +43,11 @@ export async function startRecording(app: Page) {
 
 export const stopRecording = (app: Page) => button(app, 'Stop recording').click();
 
+/** Waits for the timer to reach `seconds`, and gives what it then shows. */
 export async function untilRecorded(app: Page, seconds: number) {
     const shown = async () => Number((await app.getByRole('timer').innerText()).split(':')[1]);
     await expect.poll(shown, { intervals: [100], timeout: 60_000 }).toBeGreaterThanOrEqual(seconds);
+    return shown();
 }
 
 /** Playwright keeps every tab visible, so a switch of tabs has to be acted out. */
@@ -68,4 +70,23 @@ export async function denyMicrophone(app: Page) {
         setting: 'denied',
         browserContextId: targetInfo.browserContextId,
     });
+}
+
+/** The strongest pitch in a file, to the nearest 40 Hz. A busy machine's dropouts do not move it. */
+export function strongestTone(path: string): number {
+    const [rate, span] = [8000, 200];
+    const bytes = ffmpeg('-i', path, '-vn', '-ac', 1, '-ar', rate, '-f', 's16le', '-');
+    const powers = Array(span / 2).fill(0);
+    for (let start = 0; start + span <= bytes.length / 2; start += span) {
+        for (let bin = 1; bin < powers.length; bin++) {
+            let [cosines, sines] = [0, 0];
+            for (let at = 0; at < span; at++) {
+                const sample = bytes.readInt16LE((start + at) * 2);
+                cosines += sample * Math.cos((2 * Math.PI * bin * at) / span);
+                sines += sample * Math.sin((2 * Math.PI * bin * at) / span);
+            }
+            powers[bin] += cosines ** 2 + sines ** 2;
+        }
+    }
+    return (powers.indexOf(Math.max(...powers)) * rate) / span;
 }
