@@ -33,6 +33,7 @@ test('Acceptance 1: First launch', async ({ page }) => {
 });
 
 test('Acceptance 2: Category and guide creation', async ({ page, context }) => {
+    await expect(page.getByText('Create your first category')).toBeVisible();
     await context.setOffline(true);
     await button(page, 'New category').tap();
     await field(page, 'Name').fill('Onboarding');
@@ -297,4 +298,5 @@ test('picks beyond the free steps show the room left and outlast the Paywall', a
     await button(page, 'Buy').tap();
     await inDialog(page, 'Subscribe').tap();
     await expect(heading(page, '16 steps')).toBeVisible();
+    await expect(field(page, 'Caption of step 15')).toBeInViewport();
 });

@@ -19,10 +19,23 @@ export interface StepEditing extends Pick<StepHistory, 'canUndo' | 'undo'> {
 }
 
 /** What the author does to a guide's list of steps, with its selection and undo. */
-export function useStepEditing(guideId: string, firstShownId: string | undefined): StepEditing {
+export function useStepEditing(
+    guideId: string,
+    steps: readonly Step[],
+    firstShownId: string | undefined,
+): StepEditing {
     const { canUndo, undo, note } = useStepHistory();
     const [selection, select] = useState<ReadonlySet<string> | null>(null);
     const [shown, show] = useState({ id: firstShownId });
+
+    // A step that arrives, by whichever road, is brought into view.
+    const [known, setKnown] = useState(steps);
+    if (known !== steps) {
+        const knownIds = new Set(known.map(({ id }) => id));
+        const arrival = steps.find(({ id }) => !knownIds.has(id));
+        setKnown(steps);
+        if (arrival) show({ id: arrival.id });
+    }
 
     const toggle = ({ id }: Step): void =>
         select((before) => {
@@ -53,6 +66,6 @@ export function useStepEditing(guideId: string, firstShownId: string | undefined
         async moveAndShow(step, to) {
             if (await move(step, to)) show({ id: step.id });
         },
-        duplicate: (step) => attempt(async () => show({ id: (await duplicateStep(step.id))[0] })),
+        duplicate: (step) => attempt(() => duplicateStep(step.id)),
     };
 }

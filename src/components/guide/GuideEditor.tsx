@@ -45,7 +45,7 @@ export function GuideEditor({
 }: OutlinedGuide & { stepId?: string }): ReactNode {
     const { tw } = useLook();
     const { panel, open } = usePanel();
-    const editing = useStepEditing(guide.id, stepId);
+    const editing = useStepEditing(guide.id, steps, stepId);
     const { selection, select, toggle, remove } = editing;
     const screenshots = useScreenshots(guide);
     const [menuStep, setMenuStep] = useState<StepOutline | null>(null);
