@@ -5,6 +5,7 @@ import { applyToFollowingSteps, type Applied } from '@/services/markup';
 import type { MarkupSession } from '@/services/MarkupSession';
 import { useWorkbench } from '@/stores/markupSession';
 import { ask, showToast } from '@/stores/prompts';
+import { useSession } from '@/stores/session';
 import { attempt, useAction, type Action } from './useAction';
 import { useLeave } from './useLeave';
 
@@ -52,6 +53,17 @@ export function useMarkupExits(session: MarkupSession): MarkupExits {
                 });
             }),
         [navigation, session],
+    );
+
+    // A browser's Back button cannot be held up, so the question follows the author out.
+    useEffect(
+        () => () => {
+            if (!session.unsaved || !useSession.getState().author) return;
+            void settleChanges(session).then((mayGo) => {
+                if (!mayGo) router.push(`/step/${session.step.id}/annotate`);
+            });
+        },
+        [session],
     );
 
     function open(id: string): void {

@@ -84,7 +84,8 @@ export class MarkupSession {
     private saved: Markup;
     private pixels: Pixels | undefined;
     private draftTimer: ReturnType<typeof setTimeout> | undefined;
-    private ended = false;
+    private discarded = false;
+    private closed = false;
 
     constructor(
         readonly step: MarkedStep,
@@ -118,7 +119,7 @@ export class MarkupSession {
     get unsaved(): boolean {
         const { saved, markup } = this;
         const same = sameMarks(markup, saved) && markup.caption === saved.caption;
-        return !this.ended && (!same || this.replacement !== undefined);
+        return !this.discarded && (!same || this.replacement !== undefined);
     }
 
     private get markup(): Markup {
@@ -151,21 +152,21 @@ export class MarkupSession {
     async discard(): Promise<void> {
         this.cancelDraft();
         await discardDraft(this.step.id);
-        this.ended = true;
+        this.discarded = true;
     }
 
     close(): void {
         if (this.draftTimer) this.storeDraft();
         const { history } = this.editor.state;
         if (sameMarks(history.present, this.saved)) keptHistories.set(this.step.id, history);
-        this.ended = true;
+        this.closed = true;
         this.image.dispose();
     }
 
     private fetchFonts(text: string): void {
         const { version } = fontShelf;
         loadFonts([text]).then(() => {
-            if (fontShelf.version !== version && !this.ended) this.editor.layOutAgain();
+            if (fontShelf.version !== version && !this.closed) this.editor.layOutAgain();
         }, report);
     }
 

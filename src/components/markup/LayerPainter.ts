@@ -1,6 +1,6 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import { WHOLE_PICTURE, type UnitBox, type UnitPoint } from '@/core/geometry';
-import { asRect, drawCrosshair, drawFrame } from '@/core/markup/editor/chrome';
+import { asRect, drawFrame } from '@/core/markup/editor/chrome';
 import type { Editor } from '@/core/markup/editor/Editor';
 import { cropFrame, frameOf } from '@/core/markup/editor/handles';
 import { areaOf, framingOf, selectionOf, type ShapeMotion } from '@/core/markup/editor/state';
@@ -20,6 +20,7 @@ import { paintKit } from '@/services/painting';
 
 export const LOUPE_SIDE = 104;
 const LOUPE_ZOOM = 2.5;
+const LOUPE_SPARE = 72;
 /** How far a selection's frame and handles reach past the shape, in points. */
 const FRAME_REACH = 30;
 
@@ -34,6 +35,7 @@ export class LayerPainter {
     private stillShows: readonly unknown[] = [];
     /** What the live layer was painted from, while moving that painting is enough. */
     private slidFrom: UnitPoint | null = null;
+    private loupeFocus: UnitPoint | null = null;
     private zooming = false;
 
     constructor(
@@ -48,6 +50,7 @@ export class LayerPainter {
     paint(): void {
         const { motion, state } = this.editor;
         if (state.room.width === 0) return;
+        if (!motion) this.loupeFocus = null;
         if (motion?.kind === 'view') return this.zoom(motion.view);
         this.zooming = false;
         const lifted = motion?.kind === 'shape' ? motion.shape : state.typing;
@@ -62,11 +65,20 @@ export class LayerPainter {
         else this.live.clear();
     }
 
-    /** Magnifies the place under the finger. */
+    /** Magnifies the place under the finger. It is painted with room to spare, and then slid. */
     paintLoupe(loupe: Layer, focus: UnitPoint): void {
         const { motion, state } = this.editor;
         const { scene } = state;
         const [width, height] = [state.view.width * LOUPE_ZOOM, state.view.height * LOUPE_ZOOM];
+        const painted = this.loupeFocus;
+        if (painted) {
+            const shift = {
+                left: (painted.x - focus.x) * width,
+                top: (painted.y - focus.y) * height,
+            };
+            if (Math.hypot(shift.left, shift.top) < LOUPE_SPARE) return loupe.move(shift);
+        }
+        this.loupeFocus = focus;
         const middle = LOUPE_SIDE / 2;
         const view = {
             left: middle - focus.x * width,
@@ -74,18 +86,12 @@ export class LayerPainter {
             width,
             height,
         };
-        const seen = around(toPoint(focus, scene.picture), (middle * scene.picture.width) / width);
+        const area = grow({ left: 0, top: 0, width: LOUPE_SIDE, height: LOUPE_SIDE }, LOUPE_SPARE);
+        const radius = ((area.width / 2) * scene.picture.width) / width;
+        const seen = around(toPoint(focus, scene.picture), radius);
         const items = scene.items.filter(({ bounds }) => overlaps(bounds, seen));
-        const shape = motion?.kind === 'shape' ? motion.shape : undefined;
-        loupe.paint({ left: 0, top: 0, width: LOUPE_SIDE, height: LOUPE_SIDE }, (canvas) => {
-            this.whole(view, { ...scene, items }, shape?.id)(canvas);
-            if (shape) this.one(view, placeOne(scene, shape))(canvas);
-            if (motion?.kind === 'crop') {
-                const frame = { ...cropFrame(motion.crop, view), handles: [] };
-                drawFrame(paintKit, canvas, frame, view);
-            }
-            drawCrosshair(paintKit, canvas, { left: middle, top: middle });
-        });
+        const skip = motion?.kind === 'shape' ? motion.shape.id : undefined;
+        loupe.paint(area, this.whole(view, { ...scene, items }, skip));
     }
 
     private inPicture(view: Viewport, draw: Draw): Draw {

@@ -45,6 +45,8 @@ function useShift(
 ): [SharedValue<number>, ReturnType<typeof useAnimatedStyle<ViewStyle>>] {
     const shift = useSharedValue(OUT_OF_SIGHT);
     const style = useAnimatedStyle<ViewStyle>(() => ({
+        // This gives it a layer of its own in a browser, so moving it repaints nothing.
+        backfaceVisibility: 'hidden',
         transform: [along === 'x' ? { translateX: shift.get() } : { translateY: shift.get() }],
     }));
     return [shift, style];
@@ -133,6 +135,8 @@ export function MarkupCanvas({ session }: { session: MarkupSession }): ReactNode
                     loupeStyle,
                 ]}>
                 <CanvasLayer ref={loupe} />
+                <View style={[tw`absolute inset-y-0 left-1/2 w-px`, guide]} />
+                <View style={[tw`absolute inset-x-0 top-1/2 h-px`, guide]} />
                 <View
                     style={[
                         tw`absolute inset-0 rounded-full border-2`,

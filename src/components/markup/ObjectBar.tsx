@@ -141,7 +141,7 @@ export function ObjectBar(props: Props): ReactNode {
         <View style={BAR}>
             <StyleControls
                 key={shape?.id ?? tool}
-                // A cover always starts black.
+                // A cover always starts in its own colour.
                 parts={!shape && kind === 'redact' ? [] : SHAPES[kind].styles}
                 style={{ ...style, ...shape }}
                 onChange={(change) => editor.restyle(change)}

@@ -22,10 +22,7 @@ interface RailButtonProps extends Omit<TapProps, 'children'> {
 function RailButton({ icon, caption, lit, slanted, ...tap }: RailButtonProps): ReactNode {
     return (
         <Tap
-            style={tw.style(
-                'h-12 w-16 items-center justify-center rounded-xl',
-                lit && 'bg-brand',
-            )}
+            style={tw.style('h-12 w-16 items-center justify-center rounded-xl', lit && 'bg-brand')}
             {...tap}>
             <View style={slanted && SLANT}>
                 <Glyph name={icon} size={22} />

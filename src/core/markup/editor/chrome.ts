@@ -3,7 +3,7 @@ import { CLIP, rounded, withBrush, type PaintKit } from '../../paint/brush';
 import { WHITE } from '../../paint/colors';
 import type { Rect } from '../rect';
 import type { Frame } from './handles';
-import type { ScreenPoint, ScreenRect } from './viewport';
+import type { ScreenRect } from './viewport';
 
 /** Differs from every markup colour, and shows on white and on black. */
 export const CHROME_COLOR = '#0A9BF5';
@@ -37,13 +37,4 @@ export function drawFrame(
             canvas.drawCircle(at.left, at.top, HANDLE_RADIUS, brush.stroke(CHROME_COLOR, 2));
         }
     });
-}
-
-export function drawCrosshair(kit: PaintKit, canvas: SkCanvas, { left, top }: ScreenPoint): void {
-    withBrush(kit, canvas, 1, (brush) =>
-        brush.outline(CHROME_COLOR, 1, (paint) => {
-            canvas.drawLine(left - 7, top, left + 7, top, paint);
-            canvas.drawLine(left, top - 7, left, top + 7, paint);
-        }),
-    );
 }

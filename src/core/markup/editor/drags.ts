@@ -26,6 +26,8 @@ const LEAST_CROP = 48;
 const PEN_STEP = 2;
 /** Bounds what one stroke costs to draw and to store. */
 const MOST_PEN_POINTS = 2000;
+/** Snapping to every box of a crowded picture would leave no place free. */
+const MOST_NEIGHBOURS = 10;
 
 const plus = (a: UnitPoint, b: UnitPoint): UnitPoint => ({ x: a.x + b.x, y: a.y + b.y });
 
@@ -37,11 +39,17 @@ function inUnits({ view }: EditorState, points: number): UnitPoint {
     return { x: points / view.width, y: points / view.height };
 }
 
-function snapperFor({ history, view }: EditorState, moving: string): EdgeSnapper {
-    const boxes = history.present.annotations.filter(
-        (other) => other.id !== moving && !('points' in other),
-    );
-    return edgeSnapper(boxes, view);
+function snapperFor(
+    { history, view }: EditorState,
+    press: ScreenPoint,
+    moving: string,
+): EdgeSnapper {
+    const away = (box: UnitBox): number =>
+        distance(press, toScreen(view, gripPoint(box, { across: 0, down: 0 })));
+    const boxes = history.present.annotations
+        .filter((other) => other.id !== moving && !('points' in other))
+        .sort((one, other) => away(one) - away(other));
+    return edgeSnapper(boxes.slice(0, MOST_NEIGHBOURS), view);
 }
 
 function held(guides: Guides): Pick<ShapeMotion, 'guides' | 'snap'> {
@@ -59,7 +67,7 @@ export function panning(state: EditorState, press: ScreenPoint): Drag {
 }
 
 export function moving(state: EditorState, press: ScreenPoint, shape: Annotation): Drag {
-    const snapper = snapperFor(state, shape.id);
+    const snapper = snapperFor(state, press, shape.id);
     const area = areaOf(state.scene);
     return (finger) => {
         const free = shiftWithin(area, shape, travel(state, press, finger));
@@ -77,7 +85,7 @@ export function resizing(
     shape: Annotation,
     grip: Grip,
 ): Drag {
-    const snapper = snapperFor(state, shape.id);
+    const snapper = snapperFor(state, press, shape.id);
     const area = areaOf(state.scene);
     return (finger) => {
         const free = plus(gripPoint(shape, grip), travel(state, press, finger));
@@ -136,7 +144,7 @@ export function drawing(
             ? draggingEnd(state, toScreen(view, pressed), first, 1)
             : sketching(state, first, pressed);
     }
-    const snapper = snapperFor(state, seed.id);
+    const snapper = snapperFor(state, press, seed.id);
     const from = pointWithin(area, plus(pressed, snapper([pressed.x], [pressed.y]).shift));
     return (finger) => {
         const free = toUnit(view, finger);
