@@ -2,7 +2,7 @@ import { Editor } from '@/core/markup/editor/Editor';
 import { startHistory } from '@/core/markup/editor/history';
 import { selectionOf } from '@/core/markup/editor/state';
 import { toScreen } from '@/core/markup/editor/viewport';
-import { kit, PHONE } from './paintKit';
+import { kit, PHONE, STYLE } from './paintKit';
 
 /** White, with a clock in rows 14 to 25 and a blue button at 0.2, 0.7 that is 0.6 by 0.06. */
 function screenPixels() {
@@ -33,14 +33,7 @@ export function editorOn(annotations = []) {
     const editor = new Editor(setup, {
         history: startHistory({ annotations, crop: null }),
         tool: 'select',
-        style: {
-            color: '#E5222E',
-            strokeWidth: 4,
-            filled: false,
-            textSize: 20,
-            plate: true,
-            tooltipPlacement: 'bottom',
-        },
+        style: STYLE,
     });
     editor.setRoom({ width: PHONE.width + 24, height: PHONE.height + 24 });
     const finger = ([x, y], id = 0) => ({

@@ -26,7 +26,7 @@ export const kit: PaintKit = {
 
 export const PHONE = { width: 360, height: 800 };
 
-const STYLE = {
+export const STYLE = {
     color: '#E5222E',
     strokeWidth: 4,
     filled: false,
