@@ -144,7 +144,7 @@ function continues(last: Patch, next: Patch): boolean {
     if (shared < Math.min(heightOf(last), heightOf(next)) * 0.6 || widthOf(next) > size * 6)
         return false;
     const replacedHint = widthOf(last) > size * 3 && next.left <= last.left + size * 3;
-    const advances = next.right > last.right + 1 || next.left > last.left + 1;
+    const advances = next.right > last.right + 1;
     return (
         next.left >= last.left - 1 &&
         next.left <= last.right + size * 2 &&
