@@ -6,6 +6,8 @@ export interface Patch extends PixelBox {
     readonly count: number;
 }
 
+type Cell = { -readonly [Key in keyof Patch]: number };
+
 /** Changed pixels are gathered in square cells, and cells that touch make one patch. */
 const CELL_BITS = 2;
 /** Fewer pixels than this are compression noise. */
@@ -18,7 +20,10 @@ export function findPatches(a: Shades, b: Shades, threshold: number, area?: Pixe
     const { left, top, right, bottom } = area ?? { left: 0, top: 0, right: width, bottom: height };
     // A spare column keeps the end of one row of cells from touching the start of the next.
     const columns = (width >> CELL_BITS) + 3;
-    const cells = new Map<number, { -readonly [Key in keyof Patch]: number }>();
+    const cells = new Map<number, Cell>();
+    // Neighbouring pixels mostly share a cell, and a lookup is slow without a JIT.
+    let cell: Cell | undefined;
+    let cellKey = -1;
     for (let y = top; y < bottom; y++) {
         const row = y * width;
         for (let at = row + left, end = row + right; at < end; at++) {
@@ -26,9 +31,11 @@ export function findPatches(a: Shades, b: Shades, threshold: number, area?: Pixe
             if (step <= threshold && step >= -threshold) continue;
             const x = at - row;
             const key = (y >> CELL_BITS) * columns + (x >> CELL_BITS);
-            const cell = cells.get(key);
+            if (key !== cellKey) cell = cells.get(key);
+            cellKey = key;
             if (!cell) {
-                cells.set(key, { left: x, top: y, right: x + 1, bottom: y + 1, count: 1 });
+                cell = { left: x, top: y, right: x + 1, bottom: y + 1, count: 1 };
+                cells.set(key, cell);
                 continue;
             }
             if (x < cell.left) cell.left = x;

@@ -1,5 +1,14 @@
 import { clamp, type Pixels, type UnitBox, type UnitPoint } from '../../geometry';
-import { commonShade, grown, toShades, toUnitBox, type PixelBox, type Shades } from '../../shades';
+import {
+    commonShade,
+    heightOf,
+    widthOf,
+    grown,
+    toShades,
+    toUnitBox,
+    type PixelBox,
+    type Shades,
+} from '../../shades';
 import { fitEnclosure } from './enclosure';
 import type { Probe } from './probe';
 import { fitRow } from './row';
@@ -30,10 +39,22 @@ export function fitInShades(
     target: FitTarget,
 ): PixelBox | null {
     const probe = probeAt(picture, x, y);
-    const fitWhole = (): PixelBox | null => fitEnclosure(probe) ?? fitRow(probe);
-    return target === 'text'
-        ? (fitTextLine(probe) ?? fitWhole())
-        : (fitWhole() ?? fitTextLine(probe));
+    const line = fitTextLine(probe);
+    if (line && target === 'text') return line;
+    const whole = fitEnclosure(probe) ?? fitRow(probe);
+    return whole && (!line || isLabelOf(line, whole)) ? whole : line;
+}
+
+/** A label leads its control or is centred in it. Other ink is one item of a bar or a panel. */
+function isLabelOf(line: PixelBox, whole: PixelBox): boolean {
+    if (widthOf(whole) < widthOf(line) * 2.5) return true;
+    if (heightOf(whole) > heightOf(line) * 5.5 || widthOf(line) < heightOf(line) * 1.5)
+        return false;
+    const before = line.left - whole.left;
+    return (
+        before <= heightOf(whole) * 1.5 ||
+        Math.abs(before - (whole.right - line.right)) <= heightOf(line)
+    );
 }
 
 function probeAt(picture: Shades, x: number, y: number): Probe {
