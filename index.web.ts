@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '@/lib/web/disposeSymbol';
 import { prepareBrowser } from '@/lib/web/prepareBrowser';
 
 // Skia's modules read CanvasKit as they load, so the router is required only afterwards.

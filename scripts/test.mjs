@@ -18,6 +18,8 @@ const STAGES = {
     phones: ['node', 'scripts/checkPhones.mjs'],
 };
 
+const NEED_BUILD = ['jest', 'server', 'browser'];
+
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STAGES);
 if (!chosen.every((name) => name in STAGES))
     fail(`The stages are: ${Object.keys(STAGES).join(', ')}.`);
@@ -29,7 +31,7 @@ const results = [];
 for (const name of chosen) {
     console.log(`\n== ${name}`);
     const started = Date.now();
-    if (name === 'browser') await buildWhatIsStale();
+    if (NEED_BUILD.includes(name)) await buildWhatIsStale();
     const [command, ...args] = STAGES[name];
     const passed = succeeds(command, args);
     results.push({ stage: name, passed, seconds: Math.round((Date.now() - started) / 1000) });

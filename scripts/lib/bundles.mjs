@@ -25,13 +25,15 @@ async function buildWeb() {
         NODE_ENV: 'production',
     });
 
-    // The service worker keeps every file, so the app also starts with no network.
+    // The service worker keeps the app's files, so it also starts with no network.
     const { generateSW } = await import('workbox-build');
     await generateSW({
         swDest: join(WEB, 'offline.js'),
         globDirectory: WEB,
         globPatterns: ['**/*'],
-        globIgnores: ['metadata.json'],
+        // The fonts for other scripts weigh 26 MB, so each is kept only once it has been used.
+        globIgnores: ['metadata.json', '**/*noto-*', '**/*noto-*/**'],
+        runtimeCaching: [{ urlPattern: /\/assets\/.*noto-/, handler: 'CacheFirst' }],
         maximumFileSizeToCacheInBytes: 32e6,
         navigateFallback: '/index.html',
         navigateFallbackDenylist: [/^\/(auth|account|media|exports|health)\b/],
@@ -57,6 +59,13 @@ async function buildServer() {
     });
 }
 
+// The server copies this in place of making a database, which takes seconds. Making it peaks at
+// 850 MB, so it gets a process of its own.
+function buildBlankDatabase() {
+    rmSync(join(ROOT, 'dist/blank-database'), { recursive: true, force: true });
+    run('node', ['scripts/blankDatabase.mjs']);
+}
+
 export async function buildWhatIsStale() {
     copyFileSync(
         join(ROOT, 'node_modules/canvaskit-wasm/bin/full/canvaskit.wasm'),
@@ -72,5 +81,9 @@ export async function buildWhatIsStale() {
     await whenChanged(
         { stamp: 'dist/.server-built', inputs: [...SHARED_INPUTS, 'server', 'src/core'] },
         buildServer,
+    );
+    await whenChanged(
+        { stamp: 'dist/.database-built', inputs: ['package-lock.json'] },
+        buildBlankDatabase,
     );
 }

@@ -9,6 +9,7 @@ jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () =>
 jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () =>
     require('../fakes/native/fileSystem'),
 );
+jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
 jest.mock('react-native-keyboard-controller', () =>
     require('react-native-keyboard-controller/jest'),
 );
