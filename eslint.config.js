@@ -79,5 +79,8 @@ module.exports = defineConfig([
         rules: { '@typescript-eslint/no-require-imports': 'off' },
     },
     // Playwright's fixtures take a callback that is named `use`.
-    { files: ['e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
+    {
+        files: ['e2e/**', 'bench/**'],
+        rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
+    },
 ]);

@@ -35,7 +35,9 @@ export default function AppFrame(): ReactNode {
             <KeyboardProvider>
                 <QueryClientProvider client={queryCache}>
                     <StatusBar style="auto" />
-                    <Stack screenOptions={screenOptions} unstable_screenErrorBoundary={ScreenFailure}>
+                    <Stack
+                        screenOptions={screenOptions}
+                        unstable_screenErrorBoundary={ScreenFailure}>
                         <Stack.Protected guard={signedIn}>
                             <Stack.Screen name="(signed-in)" />
                         </Stack.Protected>

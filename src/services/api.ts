@@ -32,7 +32,10 @@ async function bearer(): Promise<string | undefined> {
 }
 
 api.interceptors.request.use(async (request) => {
-    if (apiAddress === '') throw new Problem('This build has no server address. Build it with EXPO_PUBLIC_API_URL set.');
+    if (apiAddress === '')
+        throw new Problem(
+            'This build has no server address. Build it with EXPO_PUBLIC_API_URL set.',
+        );
     request.headers.Authorization ??= await bearer();
     return request;
 });

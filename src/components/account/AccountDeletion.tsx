@@ -17,10 +17,14 @@ const passwordSchema = credentialsSchema.pick({ password: true });
 export function AccountDeletion(): ReactNode {
     const { tw } = useLook();
     const email = useSession((session) => session.author?.email);
-    const { field, submit, failure } = useForm(passwordSchema, { password: '' }, async ({ password }) => {
-        await deleteAccount(password);
-        showToast('Your account and its guides have been deleted.');
-    });
+    const { field, submit, failure } = useForm(
+        passwordSchema,
+        { password: '' },
+        async ({ password }) => {
+            await deleteAccount(password);
+            showToast('Your account and its guides have been deleted.');
+        },
+    );
 
     return (
         <Page scrolls title="Delete account" parent="/settings">
@@ -30,8 +34,15 @@ export function AccountDeletion(): ReactNode {
                     {`Deleting ${email} removes its guides, recordings and exports from this device, and its uploads from the server. This cannot be undone, so export what you want to keep first.`}
                 </Words>
                 <PasswordField {...field('password')} returnKeyType="done" />
-                <ErrorLine message={failure && `${failure.replace(/\.$/, '')}. Nothing was deleted.`} />
-                <PillButton label="Delete account and guides" kind="danger" busy={submit.busy} onPress={submit.run} />
+                <ErrorLine
+                    message={failure && `${failure.replace(/\.$/, '')}. Nothing was deleted.`}
+                />
+                <PillButton
+                    label="Delete account and guides"
+                    kind="danger"
+                    busy={submit.busy}
+                    onPress={submit.run}
+                />
             </View>
         </Page>
     );

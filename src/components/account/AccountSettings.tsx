@@ -19,7 +19,9 @@ function planStatus(plan: Plan, expiresAt: string | null): string {
     const expiry = expiresAt && format(expiresAt, 'd MMM yyyy');
     if (plan === 'subscriber') return expiry ? `Subscriber until ${expiry}` : 'Subscriber';
     const { guides, stepsPerGuide } = PLAN_LIMITS.free;
-    return expiry ? `Free since ${expiry}, when your subscription ended` : `Free: ${guides} guides of ${stepsPerGuide} steps, PDF export`;
+    return expiry
+        ? `Free since ${expiry}, when your subscription ended`
+        : `Free: ${guides} guides of ${stepsPerGuide} steps, PDF export`;
 }
 
 export function AccountSettings(): ReactNode {
@@ -32,16 +34,42 @@ export function AccountSettings(): ReactNode {
         <Page scrolls title="Settings" parent="/">
             <GroupLabel>Account</GroupLabel>
             <Row icon="mail-outline" label="Email" detail={email} />
-            <Row icon="star-outline" label="Subscription" detail={status} trailing={chevron} onPress={() => offerSubscription()} />
+            <Row
+                icon="star-outline"
+                label="Subscription"
+                detail={status}
+                trailing={chevron}
+                onPress={() => offerSubscription()}
+            />
 
             <GroupLabel>Guides</GroupLabel>
             <Row icon="color-palette-outline" label={COLOR_LABEL} />
-            <ColorSwatches label={COLOR_LABEL} value={markupColor} onChange={(hex) => usePreferences.setState({ markupColor: hex })} />
-            <SwitchRow icon="chatbubbles-outline" label="Show all tooltips at once" value={showAllTooltips} onChange={(value) => usePreferences.setState({ showAllTooltips: value })} />
+            <ColorSwatches
+                label={COLOR_LABEL}
+                value={markupColor}
+                onChange={(hex) => usePreferences.setState({ markupColor: hex })}
+            />
+            <SwitchRow
+                icon="chatbubbles-outline"
+                label="Show all tooltips at once"
+                value={showAllTooltips}
+                onChange={(value) => usePreferences.setState({ showAllTooltips: value })}
+            />
 
             <GroupLabel>Leaving</GroupLabel>
-            <Row icon="log-out-outline" label="Sign out" detail="Your guides stay on this device" onPress={() => attempt(signOut)} />
-            <Row icon="trash-outline" label="Delete account" tone="danger" trailing={chevron} onPress={() => router.push('/delete-account')} />
+            <Row
+                icon="log-out-outline"
+                label="Sign out"
+                detail="Your guides stay on this device"
+                onPress={() => attempt(signOut)}
+            />
+            <Row
+                icon="trash-outline"
+                label="Delete account"
+                tone="danger"
+                trailing={chevron}
+                onPress={() => router.push('/delete-account')}
+            />
         </Page>
     );
 }

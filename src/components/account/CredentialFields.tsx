@@ -8,7 +8,16 @@ type Props = Omit<ComponentProps<typeof Field>, 'label'>;
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, style: { minHeight: 54 } } as const;
 
 export function EmailField(field: Props): ReactNode {
-    return <Field label="Email" inputMode="email" autoComplete="email" placeholder="you@example.com" {...AS_TYPED} {...field} />;
+    return (
+        <Field
+            label="Email"
+            inputMode="email"
+            autoComplete="email"
+            placeholder="you@example.com"
+            {...AS_TYPED}
+            {...field}
+        />
+    );
 }
 
 export function PasswordField({ isNew = false, ...field }: Props & { isNew?: boolean }): ReactNode {

@@ -15,14 +15,34 @@ export function EntryForm(): ReactNode {
     const { tw } = DARK;
     const [creating, setCreating] = useState(false);
     const password = useRef<TextInput>(null);
-    const { field, submit, failure, clearErrors } = useForm(creating ? signUpSchema : credentialsSchema, { email: '', password: '' }, creating ? signUp : signIn);
+    const { field, submit, failure, clearErrors } = useForm(
+        creating ? signUpSchema : credentialsSchema,
+        { email: '', password: '' },
+        creating ? signUp : signIn,
+    );
 
     return (
         <Welcome heading={creating ? 'Create your account' : 'Sign in to your guides'}>
-            <EmailField {...field('email')} returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => password.current?.focus()} />
-            <PasswordField {...field('password')} ref={password} isNew={creating} onSubmitEditing={() => submit.run()} />
+            <EmailField
+                {...field('email')}
+                returnKeyType="next"
+                submitBehavior="submit"
+                onSubmitEditing={() => password.current?.focus()}
+            />
+            <PasswordField
+                {...field('password')}
+                ref={password}
+                isNew={creating}
+                onSubmitEditing={() => submit.run()}
+            />
             <ErrorLine message={failure} />
-            <PillButton label="Continue" size="large" busy={submit.busy} style={tw`mt-1`} onPress={submit.run} />
+            <PillButton
+                label="Continue"
+                size="large"
+                busy={submit.busy}
+                style={tw`mt-1`}
+                onPress={submit.run}
+            />
             <View style={tw`flex-row flex-wrap justify-center`}>
                 <PillButton
                     label={creating ? 'Sign in' : 'Create account'}
@@ -33,7 +53,14 @@ export function EntryForm(): ReactNode {
                         setCreating(!creating);
                     }}
                 />
-                {!creating && <PillButton label="Forgot password?" kind="quiet" size="small" onPress={() => router.push('/reset-password')} />}
+                {!creating && (
+                    <PillButton
+                        label="Forgot password?"
+                        kind="quiet"
+                        size="small"
+                        onPress={() => router.push('/reset-password')}
+                    />
+                )}
             </View>
         </Welcome>
     );

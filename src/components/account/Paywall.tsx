@@ -17,7 +17,11 @@ import { PillButton } from '../ui/PillButton';
 import { Row } from '../ui/Row';
 import { Words } from '../ui/Words';
 
-const BENEFITS = ['Unlimited guides', `Up to ${PLAN_LIMITS.subscriber.stepsPerGuide} steps in each`, 'PPT, GIF and video export'];
+const BENEFITS = [
+    'Unlimited guides',
+    `Up to ${PLAN_LIMITS.subscriber.stepsPerGuide} steps in each`,
+    'PPT, GIF and video export',
+];
 
 export function Paywall(): ReactNode {
     const { tw } = useLook();
@@ -44,13 +48,25 @@ export function Paywall(): ReactNode {
                 !subscribed && (
                     <>
                         <ErrorLine message={failure} />
-                        <PillButton label="Buy" busy={obtain.busy} disabled={!chosen} onPress={() => chosen && obtain.run(() => buyPlan(chosen))} />
-                        <PillButton label="Restore" kind="quiet" size="small" onPress={() => obtain.run(restorePlan)} />
+                        <PillButton
+                            label="Buy"
+                            busy={obtain.busy}
+                            disabled={!chosen}
+                            onPress={() => chosen && obtain.run(() => buyPlan(chosen))}
+                        />
+                        <PillButton
+                            label="Restore"
+                            kind="quiet"
+                            size="small"
+                            onPress={() => obtain.run(restorePlan)}
+                        />
                     </>
                 )
             }>
             <View style={tw`gap-3 px-5 pt-2`}>
-                <Words variant="section">{subscribed ? 'You are subscribed' : 'Make more guides'}</Words>
+                <Words variant="section">
+                    {subscribed ? 'You are subscribed' : 'Make more guides'}
+                </Words>
                 {reason && <Words tone="muted">{reason}</Words>}
                 {BENEFITS.map((benefit) => (
                     <View key={benefit} style={tw`flex-row items-center gap-3`}>
@@ -69,8 +85,20 @@ export function Paywall(): ReactNode {
                                         aria-checked={id === chosen}
                                         label={name}
                                         detail={price}
-                                        trailing={<Glyph name={id === chosen ? 'radio-button-on' : 'radio-button-off'} tone={id === chosen ? 'accent' : 'muted'} />}
-                                        style={tw.style('rounded-2xl border-2 px-4 py-2.5', id === chosen ? 'border-accent' : 'border-line')}
+                                        trailing={
+                                            <Glyph
+                                                name={
+                                                    id === chosen
+                                                        ? 'radio-button-on'
+                                                        : 'radio-button-off'
+                                                }
+                                                tone={id === chosen ? 'accent' : 'muted'}
+                                            />
+                                        }
+                                        style={tw.style(
+                                            'rounded-2xl border-2 px-4 py-2.5',
+                                            id === chosen ? 'border-accent' : 'border-line',
+                                        )}
                                         onPress={() => setPicked(id)}
                                     />
                                 ))}

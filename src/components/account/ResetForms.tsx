@@ -15,10 +15,14 @@ import { Welcome } from './Welcome';
 export function ResetRequestForm(): ReactNode {
     const [sentTo, setSentTo] = useState<string | null>(null);
     const leave = useLeave('/');
-    const { field, submit, failure } = useForm(resetRequestSchema, { email: '' }, async ({ email }) => {
-        await requestReset(email);
-        setSentTo(email);
-    });
+    const { field, submit, failure } = useForm(
+        resetRequestSchema,
+        { email: '' },
+        async ({ email }) => {
+            await requestReset(email);
+            setSentTo(email);
+        },
+    );
 
     return (
         <Welcome heading="Reset your password">
@@ -28,9 +32,18 @@ export function ResetRequestForm(): ReactNode {
                 </Words>
             ) : (
                 <>
-                    <EmailField {...field('email')} returnKeyType="send" onSubmitEditing={() => submit.run()} />
+                    <EmailField
+                        {...field('email')}
+                        returnKeyType="send"
+                        onSubmitEditing={() => submit.run()}
+                    />
                     <ErrorLine message={failure} />
-                    <PillButton label="Send reset link" size="large" busy={submit.busy} onPress={submit.run} />
+                    <PillButton
+                        label="Send reset link"
+                        size="large"
+                        busy={submit.busy}
+                        onPress={submit.run}
+                    />
                 </>
             )}
             <PillButton label="Back to sign in" kind="quiet" size="small" onPress={leave} />
@@ -39,18 +52,32 @@ export function ResetRequestForm(): ReactNode {
 }
 
 export function NewPasswordForm({ token }: { token: string }): ReactNode {
-    const { field, submit, failure } = useForm(resetFinishSchema, { token, password: '' }, async (reset) => {
-        await finishReset(reset);
-        showToast('Password changed. Use it to sign in on your other devices.');
-        router.replace('/');
-    });
+    const { field, submit, failure } = useForm(
+        resetFinishSchema,
+        { token, password: '' },
+        async (reset) => {
+            await finishReset(reset);
+            showToast('Password changed. Use it to sign in on your other devices.');
+            router.replace('/');
+        },
+    );
 
     return (
         <Welcome heading="Choose a new password">
             <PasswordField isNew {...field('password')} onSubmitEditing={() => submit.run()} />
             <ErrorLine message={failure ?? field('token').error} />
-            <PillButton label="Save password" size="large" busy={submit.busy} onPress={submit.run} />
-            <PillButton label="Get a new link" kind="quiet" size="small" onPress={() => router.replace('/reset-password')} />
+            <PillButton
+                label="Save password"
+                size="large"
+                busy={submit.busy}
+                onPress={submit.run}
+            />
+            <PillButton
+                label="Get a new link"
+                kind="quiet"
+                size="small"
+                onPress={() => router.replace('/reset-password')}
+            />
         </Welcome>
     );
 }

@@ -22,16 +22,35 @@ export function Overlay({ label, place, onClose, children }: Props): ReactNode {
         <KeyboardAvoidingView
             behavior="padding"
             onAccessibilityEscape={onClose}
-            style={tw.style('flex-1 items-center', dark ? 'bg-black/60' : 'bg-black/40', place === 'bottom' ? 'justify-end' : 'justify-center')}>
+            style={tw.style(
+                'flex-1 items-center',
+                dark ? 'bg-black/60' : 'bg-black/40',
+                place === 'bottom' ? 'justify-end' : 'justify-center',
+            )}>
             {children}
-            <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={tw`absolute inset-0`} />
+            <Pressable
+                role="button"
+                aria-label="Dismiss"
+                onPress={onClose}
+                style={tw`absolute inset-0`}
+            />
         </KeyboardAvoidingView>
     );
 
     // iOS presents one modal at a time, so a dialog, picker or share sheet could not follow a sheet.
-    if (Platform.OS === 'ios') return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{scrim}</FullWindowOverlay>;
+    if (Platform.OS === 'ios')
+        return (
+            <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
+                {scrim}
+            </FullWindowOverlay>
+        );
     return (
-        <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            aria-label={label}
+            onRequestClose={onClose}>
             {scrim}
         </Modal>
     );

@@ -21,14 +21,12 @@ it('rewraps 200 characters at half the width, with no line on another', () => {
     expect(narrow.height).toBeGreaterThan(1.8 * wide.height);
     expect(narrow.width).toBeLessThan(0.45 * PHONE.width);
     expect(type.lines(narrow).join(' ')).toBe(LONG);
-    const cores = type
-        .characters(narrow)
-        .map((box) => ({
-            x: box.x + 1,
-            y: box.y + 1,
-            width: box.width - 2,
-            height: box.height - 2,
-        }));
+    const cores = type.characters(narrow).map((box) => ({
+        x: box.x + 1,
+        y: box.y + 1,
+        width: box.width - 2,
+        height: box.height - 2,
+    }));
     expect(
         cores.some((one, index) => cores.slice(index + 1).some((other) => overlaps(one, other))),
     ).toBe(false);

@@ -10,12 +10,14 @@ export interface AccountsApi {
     deleteAccount(credentials: Credentials): Promise<unknown>;
 }
 
-const enter = async (path: string, body: object): Promise<SignedIn> => signedInSchema.parse((await api.post(path, body)).data);
+const enter = async (path: string, body: object): Promise<SignedIn> =>
+    signedInSchema.parse((await api.post(path, body)).data);
 
 export const serverAccounts: AccountsApi = {
     signUp: (credentials) => enter('/auth/signup', credentials),
     logIn: (credentials) => enter('/auth/login', credentials),
-    logOut: (token) => api.post('/auth/logout', {}, { headers: { Authorization: `Bearer ${token}` } }),
+    logOut: (token) =>
+        api.post('/auth/logout', {}, { headers: { Authorization: `Bearer ${token}` } }),
     requestReset: (email) => api.post('/auth/reset', { email }),
     finishReset: (reset) => enter('/auth/reset/finish', reset),
     deleteAccount: (credentials) => api.delete('/account', { data: credentials }),

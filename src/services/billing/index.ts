@@ -28,5 +28,6 @@ export async function buyPlan(planId: string): Promise<void> {
 
 export async function restorePlan(): Promise<void> {
     adopt(await billing.restore());
-    if (currentPlan() === 'free') throw new Problem('There is no subscription to restore for this account.');
+    if (currentPlan() === 'free')
+        throw new Problem('There is no subscription to restore for this account.');
 }

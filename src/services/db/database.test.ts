@@ -11,7 +11,8 @@ const addNote = (text) =>
         await db.runAsync('INSERT INTO notes VALUES (?)', 'start');
         await db.runAsync("UPDATE notes SET text = ? WHERE text = 'start'", text);
     });
-const notes = async () => (await read((db) => db.getAllAsync('SELECT text FROM notes'))).map((row) => row.text);
+const notes = async () =>
+    (await read((db) => db.getAllAsync('SELECT text FROM notes'))).map((row) => row.text);
 
 beforeEach(() => void signInAs());
 
@@ -22,7 +23,9 @@ test('overlapping transactions take turns, and a failed one leaves nothing', asy
 });
 
 test('foreign keys are on', async () => {
-    expect(await read((db) => db.getFirstAsync('PRAGMA foreign_keys'))).toEqual({ foreign_keys: 1 });
+    expect(await read((db) => db.getFirstAsync('PRAGMA foreign_keys'))).toEqual({
+        foreign_keys: 1,
+    });
 });
 
 test('each account has its own data, and deleting one leaves the other', async () => {

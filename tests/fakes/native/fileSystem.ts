@@ -25,7 +25,10 @@ class Entry {
 class FileHandle {
     offset = 0;
 
-    constructor(private descriptor, private path) {}
+    constructor(
+        private descriptor,
+        private path,
+    ) {}
 
     get size() {
         return fs.fstatSync(this.descriptor).size;

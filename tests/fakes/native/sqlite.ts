@@ -27,13 +27,22 @@ class NativeStatement {
         const params =
             positional && !numbered
                 ? bound.map(([, value]) => value)
-                : [Object.fromEntries(bound.map(([key, value]) => [numbered ? Number(key) + 1 : key.slice(1), value]))];
+                : [
+                      Object.fromEntries(
+                          bound.map(([key, value]) => [
+                              numbered ? Number(key) + 1 : key.slice(1),
+                              value,
+                          ]),
+                      ),
+                  ];
         this.rows = attempt(() => {
             if (statement.reader) return statement.raw().all(...params);
             statement.run(...params);
             return [];
         });
-        const totals = sqlite.prepare('SELECT changes() changes, last_insert_rowid() lastInsertRowId').get();
+        const totals = sqlite
+            .prepare('SELECT changes() changes, last_insert_rowid() lastInsertRowId')
+            .get();
         return { ...totals, firstRowValues: this.rows.shift() ?? [] };
     }
 
@@ -41,7 +50,8 @@ class NativeStatement {
     getAllAsync = async () => this.rows.splice(0);
     resetAsync = async () => undefined;
     finalizeAsync = async () => undefined;
-    getColumnNamesAsync = async () => (this.statement.reader ? this.statement.columns().map(({ name }) => name) : []);
+    getColumnNamesAsync = async () =>
+        this.statement.reader ? this.statement.columns().map(({ name }) => name) : [];
 }
 
 class NativeDatabase {
