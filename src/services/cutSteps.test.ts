@@ -126,6 +126,15 @@ test('splitting a step, and taking a frame from it, keeps its covers and crop on
     expect(await storedFiles()).toBe(5);
 });
 
+test('a frame that is picked from a cropped clip and added below it keeps the crop', async () => {
+    const cutting = await cuttingOf();
+    const [step] = await addPicks(cutting, picks([], [clip(1000, 3000)]));
+    await cover(step.id, BOX);
+    const frames = [frame(500), frame(1000), frame(2999), frame(3000)];
+    const added = await addPicks(cutting, picks(frames), { at: step.order + 1 });
+    expect(added.map(({ crop }) => crop)).toEqual([null, BOX, BOX, null]);
+});
+
 test('a clip that is widened over a covered frame gains its cover', async () => {
     const cutting = await cuttingOf();
     const [step, secret] = await addPicks(cutting, picks([frame(3000)], [clip(0, 1000)]));

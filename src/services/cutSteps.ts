@@ -14,7 +14,7 @@ import { selectAnnotations } from './db/annotations';
 import { read, write, type Db } from './db/database';
 import { deletePicks } from './db/picks';
 import { checkStepLimit } from './db/stepOrder';
-import { changeStep, insertSteps, requireStep, type StepChanges } from './db/steps';
+import { changeStep, insertSteps, requireStep, selectSteps, type StepChanges } from './db/steps';
 import { stageReplacement } from './markup';
 import { releaseMedia } from './media';
 import { addToStep, inheritedRedactions } from './redactions';
@@ -35,6 +35,13 @@ function contentOf({ take }: Cutting, { pick, picture }: Cut): NewStep & StepCha
 
 const coversFor = (db: Db, { picture, shownFromMs, shownToMs }: Cut): Promise<Annotation[]> =>
     inheritedRedactions(db, picture.sourceRecordingId, shownFromMs, shownToMs);
+
+/** The step's crop, if it is a clip that shows any of the cut's frames. */
+function cropOver(step: Step | undefined, { take }: Cutting, cut: Cut): UnitBox | null {
+    if (step?.type !== 'video' || step.videoUri !== take.localUri) return null;
+    const overlaps = cut.shownFromMs < step.trimEndMs && cut.shownToMs >= step.trimStartMs;
+    return overlaps ? step.crop : null;
+}
 
 /** Steps cut from a video step hide all that it hides. */
 async function newSteps(
@@ -57,7 +64,10 @@ async function newSteps(
     return steps;
 }
 
-/** Makes a step of every pick, in time order, before the step at index `at`. It is all or none. */
+/**
+ * Makes a step of every pick, in time order, before the step at index `at`. It is all or none.
+ * Picks that go right below a clip and show its frames are cut from it, so they keep its crop.
+ */
 export async function addPicks(
     cutting: Cutting,
     picks: Picks,
@@ -68,7 +78,12 @@ export async function addPicks(
     return withCuts(cutting, ordered, options, (cuts) =>
         write(async (db) => {
             await deletePicks(db, cutting);
-            return insertSteps(db, cutting.guideId, await newSteps(db, cutting, cuts), at);
+            const above = at ? (await selectSteps(db, cutting.guideId))[at - 1] : undefined;
+            const steps = (await newSteps(db, cutting, cuts)).map((step, place) => ({
+                ...step,
+                crop: cropOver(above, cutting, cuts[place] as Cut),
+            }));
+            return insertSteps(db, cutting.guideId, steps, at);
         }),
     );
 }
