@@ -2,6 +2,7 @@ import { VideoSampleSink, type InputVideoTrack } from 'mediabunny';
 import type { Size } from '@/core/geometry';
 import { files } from '../../files';
 import { startJpegWorker } from '../../web/jpegWorker';
+import { frameQuarterer } from '../../web/quarterFrame';
 import { secondsOf } from '../frameIndex';
 import { cutOff } from '../media';
 import { FRAME_QUALITY, THUMBNAIL_QUALITY, type OpenDecoder } from './types';
@@ -21,10 +22,13 @@ async function* drawn(
     if (!context) throw new Error('The browser gave no canvas.');
     context.imageSmoothingQuality = 'medium';
     const samples = new VideoSampleSink(track).samplesAtTimestamps(timesMs.map(secondsOf));
+    const quartered = frameQuarterer();
     for await (const sample of samples) {
         if (!sample) throw cutOff();
-        sample.draw(context, 0, 0, canvas.width, canvas.height);
-        sample.close();
+        const shrinks = sample.format === 'I420' && sample.displayWidth >= canvas.width * 4;
+        const source = shrinks ? await quartered(sample).finally(() => sample.close()) : sample;
+        source.draw(context, 0, 0, canvas.width, canvas.height);
+        source.close();
         yield context;
     }
 }
