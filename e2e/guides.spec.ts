@@ -93,10 +93,11 @@ test('categories are dragged and renamed, and guides duplicated and moved', asyn
     await expect
         .poll(() => appCall(page, 'listCategories'))
         .toMatchObject([{ name: 'Sales' }, { name: 'Onboarding' }]);
+    // Chromium spends the first tap after a touch drag on ending its fling.
     await button(page, 'More for Sales').click();
-    await inDialog(page, 'Rename').tap();
+    await inDialog(page, 'Rename').click();
     await field(page, 'Name').fill('Support');
-    await button(page, 'Save').tap();
+    await button(page, 'Save').click();
     await button(page, 'Onboarding').tap();
     await button(page, 'More for Setup').tap();
     await inDialog(page, 'Duplicate').tap();
