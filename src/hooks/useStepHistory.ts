@@ -1,10 +1,14 @@
+import pLimit from 'p-limit';
 import { useEffect, useRef, useState } from 'react';
 import type { Undoable } from '@/services/arranging';
 import { hideToast, showToast, usePrompts } from '@/stores/prompts';
-import { useAction } from './useAction';
+import { attempt } from './useAction';
 
 const UNDO = 'Undo';
 const MOST_CHANGES = 50;
+
+// Two quick taps take back two changes, one after the other.
+const inTurn = pLimit(1);
 
 export interface StepHistory {
     readonly canUndo: boolean;
@@ -26,14 +30,16 @@ export function useStepHistory(): StepHistory {
         };
     }, []);
 
-    const { run: undo } = useAction(async () => {
+    async function undoLatest(): Promise<void> {
         const change = changes.current.at(-1);
         if (!change) return;
         withdrawOffer();
         await change.undo();
         changes.current.splice(changes.current.indexOf(change), 1);
         setCanUndo(changes.current.length > 0);
-    });
+    }
+
+    const undo = (): Promise<boolean> => attempt(() => inTurn(undoLatest));
 
     function note(message: string, change: Undoable): void {
         changes.current.push(change);
